@@ -1,0 +1,41 @@
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/tools', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+const modulePackages = 'arktype|@ark|arkregex';
+
+/** `*.test.ts` runs in plain Node, with nothing mocked. */
+const unit = {
+  ...shared,
+  displayName: 'unit',
+  testMatch: ['**/*.test.ts'],
+  setupFiles: ['<rootDir>/test/seedProperties.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${modulePackages})/)`],
+};
+
+/** `*.test.tsx` runs once for each phone, so that nothing web-only reaches one. */
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(@?react-native|@?expo|standard-navigation|@gorhom|burnt|${modulePackages}))`,
+  ],
+});
+
+module.exports = { projects: [unit, phone('ios'), phone('android')], testTimeout: 60000 };

@@ -1,0 +1,23 @@
+export interface Strike {
+  readonly note: number;
+  /** Seconds from the start of the phrase. */
+  readonly at: number;
+  /** Seconds until the damper falls. */
+  readonly hold: number;
+  /** 1 to 127, as in MIDI. */
+  readonly velocity: number;
+}
+
+/** No method throws or waits: practice goes on when sound fails. */
+export interface Sound {
+  /** Starts loading the samples. */
+  prepare(): void;
+  /** 0 is silent and 1 is full. */
+  setVolume(volume: number): void;
+  keyDown(note: number, velocity: number): void;
+  keyUp(note: number): void;
+  /** Damps the phrase before it. */
+  play(phrase: readonly Strike[]): void;
+  /** Damps everything. */
+  silence(): void;
+}

@@ -1,0 +1,43 @@
+import { note } from '@tonaljs/pitch-note';
+
+/** ASCII, with an octave where the register matters: `Bb` or `Bb3`. Middle C is `C4`. */
+export type NoteName = string;
+
+export const MIDDLE_C = 60;
+export const LOWEST_KEY = 21;
+export const HIGHEST_KEY = 108;
+
+/** The twelve keys as the key grid names them, by pitch class. */
+export const KEY_NAMES: readonly NoteName[] = [
+  'C',
+  'Db',
+  'D',
+  'Eb',
+  'E',
+  'F',
+  'Gb',
+  'G',
+  'Ab',
+  'A',
+  'Bb',
+  'B',
+];
+
+export function pitchClassOf(semitones: number): number {
+  return ((semitones % 12) + 12) % 12;
+}
+
+export function midiOf(name: NoteName): number {
+  const { midi } = note(name);
+  if (typeof midi !== 'number') throw new Error(`"${name}" is not a note with an octave`);
+  return midi;
+}
+
+export function ascending(notes: Iterable<number>): number[] {
+  return [...notes].sort((a, b) => a - b);
+}
+
+/** Turns the ASCII accidentals of a note name, interval label or chord symbol into ♭ and ♯. */
+export function withMusicSigns(text: string): string {
+  return text.replaceAll('#', '♯').replaceAll('b', '♭');
+}

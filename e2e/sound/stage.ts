@@ -1,0 +1,78 @@
+// Runs in the browser: the app's real sound, with an OfflineAudioContext in the place of the speakers.
+import type { Sound } from '@/core/ports/sound';
+import { createSound } from '@/platform/audio/createSound';
+import { PIANO_FILES } from '@/platform/audio/pianoFiles';
+
+/** At a time in seconds, a method of `Sound` and its arguments. */
+export type Cue = { [Method in keyof Sound]: [number, Method, ...Parameters<Sound[Method]>] }[keyof Sound];
+
+export interface Take {
+  seconds: number;
+  cues: Cue[];
+  sampleRate: number;
+  /** Gives each sample a different lead of silence, as decoders that keep the MP3 delay do. */
+  padded?: boolean;
+}
+
+const tick = () => new Promise((resolve) => setTimeout(resolve, 10));
+
+async function render({ seconds, cues, sampleRate, padded }: Take) {
+  const offline = new OfflineAudioContext(1, Math.round(seconds * sampleRate), sampleRate);
+  const errors: string[] = [];
+  const connected = new Set<GainNode>();
+  let decoded = 0;
+
+  const { decodeAudioData } = OfflineAudioContext.prototype;
+  Object.defineProperty(offline, 'state', { value: 'running' });
+  offline.decodeAudioData = async (bytes) => {
+    const buffer = await decodeAudioData.call(offline, bytes);
+    const lead = padded ? 576 * (decoded % 5) : 0;
+    const result = offline.createBuffer(1, buffer.length + lead, sampleRate);
+    result.copyToChannel(buffer.getChannelData(0), 0, lead);
+    decoded++;
+    return result;
+  };
+  window.GainNode = class extends GainNode {
+    constructor(context: BaseAudioContext) {
+      super(context);
+      connected.add(this);
+    }
+    override disconnect() {
+      connected.delete(this);
+      super.disconnect();
+    }
+  };
+  window.AudioContext = function () {
+    return offline;
+  } as never;
+
+  const sound = createSound((error) => errors.push(String(error)));
+  sound.prepare();
+  while (decoded < PIANO_FILES.size && errors.length === 0) await tick();
+  const gainsAtRest = connected.size;
+
+  for (const time of new Set(cues.map(([at]) => at))) {
+    offline.suspend(time).then(() => {
+      for (const [at, method, ...args] of cues) if (at === time) Reflect.apply(sound[method], sound, args);
+      return offline.resume();
+    });
+  }
+  const signal = (await offline.startRendering()).getChannelData(0);
+  await tick();
+  return { signal, errors, voicesLeft: connected.size - gainsAtRest };
+}
+
+/** Opens the sound on the browser's real output. */
+async function openLive() {
+  const opened = Promise.withResolvers<AudioContext>();
+  window.AudioContext = class extends AudioContext {
+    constructor() {
+      super();
+      opened.resolve(this);
+    }
+  };
+  createSound(opened.reject).prepare();
+  return opened.promise;
+}
+
+Object.assign(window, { stage: { render, openLive } });

@@ -1,0 +1,38 @@
+import type { Sound } from '@/core/ports/sound';
+import { MIDDLE_C } from '@/core/theory/notes';
+import { createMix } from './mix';
+import { openOutput } from './output';
+import { createPiano } from './piano';
+import { PIANO_FILES } from './pianoFiles';
+import { createSampleBank } from './sampleBank';
+
+export interface Engine extends Omit<Sound, 'prepare'> {
+  /** Restarts the audio clock if the system has stopped it. */
+  wake(): Promise<void>;
+  /** Loads the samples that are missing, those for the given notes first. */
+  load(first: readonly number[]): Promise<void>;
+  canPlay(notes: readonly number[]): boolean;
+  dampPhrase(): void;
+}
+
+export type OpenEngine = (options: { volume: number; onSample: () => void }) => Engine;
+
+export const openEngine: OpenEngine = ({ volume, onSample }) => {
+  const context = openOutput(() => piano.drop());
+  const mix = createMix(context, volume);
+  const samples = createSampleBank(context, PIANO_FILES, MIDDLE_C, onSample);
+  const piano = createPiano(context, samples, mix);
+
+  return {
+    ...piano,
+    setVolume: mix.setVolume,
+    load: samples.load,
+    canPlay: (notes) => context.state === 'running' && notes.every((note) => samples.sampleFor(note)),
+    async wake() {
+      if (context.state === 'running') return;
+      // Notes frozen by an interruption would otherwise carry on, however much later.
+      piano.drop();
+      await context.resume();
+    },
+  };
+};

@@ -1,0 +1,29 @@
+import { AppState } from 'react-native';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import type { OpenOutput } from './outputType';
+
+/**
+ * Interruptions are not observed here on purpose. Left alone, the library restarts its own output after a
+ * call or a change of route. Observing them turns that off on iOS, and on Android takes the audio focus,
+ * which stops the user's backing track.
+ */
+export const openOutput: OpenOutput = (onStop) => {
+  // The playback category ignores the silent switch.
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playback',
+    iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
+  });
+  const context = new AudioContext();
+
+  // A refusal, as during a call, needs no handling here: the next note tries again and reports it.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background') {
+      onStop();
+      context.suspend().catch(() => {});
+    } else if (state === 'active') {
+      context.resume().catch(() => {});
+    }
+  });
+  return context;
+};

@@ -1,0 +1,28 @@
+import type { SampleFiles } from './sampleBank';
+
+export const PIANO_FILES: SampleFiles = new Map([
+  [27, require('../../../assets/piano/Eb1.mp3')],
+  [30, require('../../../assets/piano/Gb1.mp3')],
+  [33, require('../../../assets/piano/A1.mp3')],
+  [36, require('../../../assets/piano/C2.mp3')],
+  [39, require('../../../assets/piano/Eb2.mp3')],
+  [42, require('../../../assets/piano/Gb2.mp3')],
+  [45, require('../../../assets/piano/A2.mp3')],
+  [48, require('../../../assets/piano/C3.mp3')],
+  [51, require('../../../assets/piano/Eb3.mp3')],
+  [54, require('../../../assets/piano/Gb3.mp3')],
+  [57, require('../../../assets/piano/A3.mp3')],
+  [60, require('../../../assets/piano/C4.mp3')],
+  [63, require('../../../assets/piano/Eb4.mp3')],
+  [66, require('../../../assets/piano/Gb4.mp3')],
+  [69, require('../../../assets/piano/A4.mp3')],
+  [72, require('../../../assets/piano/C5.mp3')],
+  [75, require('../../../assets/piano/Eb5.mp3')],
+  [78, require('../../../assets/piano/Gb5.mp3')],
+  [81, require('../../../assets/piano/A5.mp3')],
+  [84, require('../../../assets/piano/C6.mp3')],
+  [87, require('../../../assets/piano/Eb6.mp3')],
+  [90, require('../../../assets/piano/Gb6.mp3')],
+  [93, require('../../../assets/piano/A6.mp3')],
+  [96, require('../../../assets/piano/C7.mp3')],
+]);

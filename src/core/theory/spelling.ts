@@ -1,0 +1,50 @@
+import { transpose } from '@tonaljs/pitch-distance';
+import { interval } from '@tonaljs/pitch-interval';
+import { note } from '@tonaljs/pitch-note';
+
+import { KEY_NAMES, midiOf, type NoteName, pitchClassOf } from './notes';
+
+const SHARP_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'];
+const USUAL_DEGREES = ['1', 'b9', '9', 'b3', '3', '11', '#11', '5', 'b13', '13', 'b7', '7'];
+const PERFECT_QUALITIES: Readonly<Record<string, string>> = { b: 'd', '': 'P', '#': 'A' };
+const MAJOR_QUALITIES: Readonly<Record<string, string>> = { bb: 'd', b: 'm', '': 'M', '#': 'A' };
+
+function intervalOf(label: string): string {
+  const [, signs = '', degree = ''] = /^(b*|#)(\d+)$/.exec(label) ?? [];
+  const quality = ([1, 4, 5, 11].includes(Number(degree)) ? PERFECT_QUALITIES : MAJOR_QUALITIES)[signs];
+  if (!degree || !quality) throw new Error(`"${label}" is not a degree`);
+  return degree + quality;
+}
+
+export function semitonesOf(label: string): number {
+  return interval(intervalOf(label)).semitones;
+}
+
+/** A double accidental becomes its plain enharmonic, as in a fake book. */
+export function spellDegree(root: NoteName, label: string): NoteName {
+  const { name, alt, chroma } = note(transpose(root, intervalOf(label)));
+  return Math.abs(alt) < 2 ? name : ((alt > 0 ? SHARP_NAMES : KEY_NAMES)[chroma] ?? name);
+}
+
+/** The octave goes with the letter, so the key below middle C is B3 or Cb4. */
+export function nameAt(name: NoteName, midi: number): NoteName {
+  return `${name}${4 + (midi - midiOf(`${name}4`)) / 12}`;
+}
+
+export function withoutOctave(name: NoteName): NoteName {
+  return note(name).pc;
+}
+
+/** Chord tones keep the chord's spelling. Other notes are named by their usual degree, white keys plainly. */
+export function spellPlayed(
+  chord: { readonly root: NoteName; readonly spelling: readonly NoteName[] },
+  notes: readonly number[],
+): NoteName[] {
+  return notes.map((midi) => {
+    const chordTone = chord.spelling.find((name) => pitchClassOf(midiOf(name) - midi) === 0);
+    if (chordTone) return nameAt(withoutOctave(chordTone), midi);
+    const plain = KEY_NAMES[pitchClassOf(midi)] ?? '';
+    const degree = USUAL_DEGREES[pitchClassOf(midi - note(chord.root).chroma)] ?? '';
+    return nameAt(plain.length === 1 ? plain : spellDegree(chord.root, degree), midi);
+  });
+}

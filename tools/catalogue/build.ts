@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+
+import type { Card, ChordType, VoicingTemplate } from '@/core/catalogue/types';
+import { KEY_NAMES, pitchClassOf } from '@/core/theory/notes';
+import { nameAt, semitonesOf, spellDegree } from '@/core/theory/spelling';
+import { splitStaves } from '@/core/theory/staves';
+
+import { FEWER_KEYS, type Group, type Row, TABLE } from './table';
+
+const DOMINANT_ROOTS = 'C Db D Eb E F F# G Ab A Bb B'.split(' ');
+const MINOR_ROOTS = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
+const DIMINISHED_ROOTS = 'C C# D D# E F F# G G# A A# B'.split(' ');
+
+/** The lowest MIDI note that each interval, in semitones, can stand on without turning to mud. */
+const LOW_INTERVAL_LIMITS = [0, 52, 51, 48, 46, 46, 46, 34, 43, 41, 41, 41];
+
+function stack(labels: readonly string[]): number[] {
+  const intervals: number[] = [];
+  for (const semitones of labels.map(semitonesOf)) {
+    const below = intervals.at(-1) ?? 0;
+    intervals.push(below + pitchClassOf(semitones - below));
+  }
+  return intervals;
+}
+
+/** Centres the voicing near middle C, then raises it until no pair of neighbours is muddy. */
+function lowestBottomNote(group: Group, slug: string, intervals: readonly number[]): number {
+  const heights = intervals.map((interval) => interval - (intervals[0] ?? 0));
+  const span = Math.max(...heights);
+  const closed = group.family === 'triad' ? 55 : slug.startsWith('shell') ? 46 : 50;
+  const centred = span < 12 ? closed : (slug.startsWith('shell') ? 49 : 55) - Math.ceil(span / 2);
+  const limits = heights.slice(1).map((height, voice) => {
+    const below = heights[voice] ?? 0;
+    return (LOW_INTERVAL_LIMITS[height - below] ?? 0) - below;
+  });
+  return Math.max(centred, ...limits);
+}
+
+function templateOf(group: Group, [slug, name, bottomToTop, level, quality]: Row): VoicingTemplate {
+  const id = `${group.type}-${slug}`;
+  const intervalLabels = bottomToTop.split(' ');
+  const intervals = stack(intervalLabels);
+  const rangeLow = lowestBottomNote(group, slug, intervals);
+  return {
+    id,
+    chordType: group.type,
+    family: group.family,
+    name,
+    quality: quality ?? group.quality,
+    intervals,
+    intervalLabels,
+    level,
+    rangeLow,
+    rangeHigh: rangeLow + 11,
+    keys: FEWER_KEYS[id] ?? [...KEY_NAMES.keys()],
+  };
+}
+
+/** Charts write D♭maj7 but C♯m7, and A♯m7♭5 but B♭m7. */
+function rootNames(quality: string): readonly string[] {
+  if (/^(dim|m\db5)/.test(quality)) return DIMINISHED_ROOTS;
+  if (/^m(?!aj)/.test(quality)) return MINOR_ROOTS;
+  return /^(7|9|13)/.test(quality) ? DOMINANT_ROOTS : KEY_NAMES;
+}
+
+function cardOf(template: VoicingTemplate, key: number): Card {
+  const { id, quality, intervals, intervalLabels, rangeLow } = template;
+  const root = rootNames(quality)[key] ?? '';
+  const first = intervals[0] ?? 0;
+  const bottom = rangeLow + pitchClassOf(key + first - rangeLow);
+  const targetNotes = intervals.map((interval) => bottom + interval - first);
+  return {
+    id: `${id}:${key}`,
+    templateId: id,
+    key,
+    root,
+    symbol: root + quality,
+    spelling: targetNotes.map((midi, voice) => nameAt(spellDegree(root, intervalLabels[voice] ?? ''), midi)),
+    targetNotes,
+    staffLayout: splitStaves(targetNotes),
+  };
+}
+
+export function buildCatalogue(): { chordTypes: ChordType[]; templates: VoicingTemplate[]; cards: Card[] } {
+  const templates = TABLE.flatMap((group) => group.rows.map((row) => templateOf(group, row)));
+  const cards = templates.flatMap((template) => template.keys.map((key) => cardOf(template, key)));
+  assert.equal(templates.length, 122);
+  assert.equal(new Set(cards.map((card) => card.id)).size, 1456);
+  return {
+    chordTypes: TABLE.map(({ type, family, label }) => ({ id: type, family, label })),
+    templates,
+    cards,
+  };
+}

@@ -1,0 +1,4 @@
+import { buildCatalogue } from './build';
+
+const { templates, cards } = buildCatalogue();
+console.log(JSON.stringify({ templates, cards }));

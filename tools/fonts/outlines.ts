@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+
+import { create, type Font } from 'fontkit';
+
+import type { Outline } from '@/core/engraving/glyphs';
+
+const STAFF_GLYPHS = {
+  brace: 0xe000,
+  trebleClef: 0xe050,
+  bassClef: 0xe062,
+  head: 0xe0a2,
+  wrongHead: 0xe0a9,
+  flat: 0xe260,
+  natural: 0xe261,
+  sharp: 0xe262,
+};
+const SYMBOL_LETTERS = 'ABCDEFGMadgijmsu0123456789/♭♯';
+
+/** With y pointing down, in units of which `unitsPerEm` make the font's size. */
+function outlinesOf(
+  file: string,
+  codePoints: Record<string, number>,
+  unitsPerEm: number,
+): Record<string, Outline> {
+  const font = create(readFileSync(require.resolve(file))) as Font;
+  const scale = unitsPerEm / font.unitsPerEm;
+  const round = (value: number): number => Number(value.toFixed(3));
+  const entries = Object.entries(codePoints).map(([name, codePoint]): [string, Outline] => {
+    if (!font.hasGlyphForCodePoint(codePoint)) throw new Error(`${file} has no ${name}`);
+    const glyph = font.glyphForCodePoint(codePoint);
+    const path = glyph.path.scale(100 * scale, -100 * scale);
+    const { minX, minY, maxX, maxY } = glyph.bbox;
+    const box = {
+      left: round(minX * scale),
+      top: round(-maxY * scale),
+      right: round(maxX * scale),
+      bottom: round(-minY * scale),
+    };
+    return [name, { path: path.toSVG(), box }];
+  });
+  return Object.fromEntries(entries);
+}
+
+export function buildOutlines(): Record<'staff' | 'symbol', Record<string, Outline>> {
+  const letters = Object.fromEntries([...SYMBOL_LETTERS].map((letter) => [letter, letter.charCodeAt(0)]));
+  return {
+    staff: outlinesOf('@vexflow-fonts/petaluma/petaluma.otf', STAFF_GLYPHS, 4),
+    symbol: outlinesOf('@vexflow-fonts/musejazztext/musejazztext.otf', letters, 1),
+  };
+}

@@ -12,8 +12,6 @@ export interface MidiDevice {
 export interface RememberedDevice {
   readonly id: string;
   readonly name: string;
-  /** Android must reopen a Bluetooth keyboard by address before it is listed. */
-  readonly bluetoothAddress?: string;
 }
 
 export type MidiConnection =
@@ -21,30 +19,9 @@ export type MidiConnection =
   | { readonly status: 'connecting' | 'busy'; readonly device: MidiDevice }
   | { readonly status: 'connected'; readonly device: MidiDevice; readonly remember: RememberedDevice };
 
-export interface NearbyKeyboard {
-  readonly address: string;
-  readonly name: string;
-}
-
-export interface BluetoothState {
-  readonly status:
-    | 'unavailable'
-    | 'idle'
-    | 'searching'
-    | 'connecting'
-    | 'denied'
-    | 'poweredOff'
-    | 'locationOff'
-    | 'noneFound'
-    | 'failed';
-  /** Found by a search on Android. iOS lists them in its own sheet. */
-  readonly nearby: readonly NearbyKeyboard[];
-}
-
 export type MidiChange =
   | { readonly type: 'devices'; readonly list: readonly MidiDevice[] }
   | { readonly type: 'connection'; readonly connection: MidiConnection }
-  | { readonly type: 'bluetooth'; readonly bluetooth: BluetoothState }
   | { readonly type: 'drumChannelHeard' };
 
 /** Listens to one keyboard at a time. No method throws: a failure arrives as a change. */
@@ -54,9 +31,14 @@ export interface MidiInput extends NoteSource {
   start(remembered: RememberedDevice | undefined): void;
   stop(): void;
   choose(deviceId: string): void;
-  setForeground(inForeground: boolean): void;
-  searchBluetooth(): void;
-  stopBluetoothSearch(): void;
-  connectBluetooth(address: string): void;
-  openSystemSettings(): void;
+}
+
+/** What a platform supplies: a list of ports, and their bytes. */
+export interface MidiBackend {
+  /** Calls `onPorts` at once and whenever the list may have changed. */
+  watch(
+    onPorts: (ports: readonly MidiDevice[]) => void,
+  ): Promise<'ready' | 'unsupported' | 'missingModule' | 'denied'>;
+  /** Rejects if the port is busy. Gives the way to close it. */
+  open(id: string, onBytes: (bytes: ArrayLike<number>) => void): Promise<Unsubscribe>;
 }

@@ -1,0 +1,31 @@
+import { cardIdOf, keyOf, templateOf } from '../catalogue/templates';
+import { pickOne, type Random } from '../random';
+import { pitchClassOf } from '../theory/notes';
+
+const ROOTS_ABOVE_TONIC = [2, 7, 0] as const;
+const FORMS = [
+  ['guide-m7-3-7', 'guide-dom7-7-3', 'guide-maj7-3-7'],
+  ['guide-m7-7-3', 'guide-dom7-3-7', 'guide-maj7-7-3'],
+] as const;
+
+function bottomNote(cardId: string): number {
+  const { rangeLow, intervals } = templateOf(cardId);
+  return rangeLow + pitchClassOf(keyOf(cardId) + (intervals[0] ?? 0) - rangeLow);
+}
+
+function movesByStep(cardIds: readonly string[]): boolean {
+  const bottoms = cardIds.map(bottomNote);
+  return Math.max(...bottoms) - Math.min(...bottoms) <= 2;
+}
+
+/** Guide tones for ii, V and I, in a form whose lines are written and played without an octave's leap. */
+export function twoFiveOne(tonic: number, random: Random): string[] {
+  const forms = FORMS.map((form) =>
+    form.map((templateId, chord) =>
+      cardIdOf(templateId, pitchClassOf(tonic + (ROOTS_ABOVE_TONIC[chord] ?? 0))),
+    ),
+  );
+  const form = pickOne(forms.filter(movesByStep), random);
+  if (!form) throw new Error('The guide-tone ranges leave no smooth ii-V-I');
+  return form;
+}

@@ -1,0 +1,15 @@
+export interface PickedFile {
+  readonly name: string;
+  /** Known before reading, so that an oversized file is refused at once. */
+  readonly size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  /** Nothing if the pianist cancels. */
+  pick(): Promise<PickedFile | undefined>;
+  /** The share sheet on a phone, a download in a browser. */
+  saveJson(name: string, text: string): Promise<void>;
+  /** Shares a link to a path of this app. A browser copies it instead. */
+  shareLink(path: string): Promise<'shared' | 'copied'>;
+}

@@ -1,0 +1,34 @@
+import type { Files } from './files';
+import type { MidiInput } from './midi';
+import type { Unsubscribe } from './notes';
+import type { Sound } from './sound';
+import type { DeviceStorage } from './storage';
+
+export interface Clock {
+  /** Epoch milliseconds. It jumps when the device's clock is set. */
+  now(): number;
+  /** Milliseconds that never jump, for timing notes. */
+  elapsed(): number;
+}
+
+export interface Toast {
+  /** Says everything by itself, since Android shows no more. */
+  readonly title: string;
+  readonly kind: 'done' | 'error';
+}
+
+/** The outside world. The root layout supplies the real one, and tests their own. */
+export interface Platform {
+  readonly appVersion: string;
+  readonly clock: Clock;
+  readonly storage: DeviceStorage;
+  readonly midi: MidiInput;
+  readonly sound: Sound;
+  readonly files: Files;
+  newId(): string;
+  newSeed(): number;
+  toast(toast: Toast): void;
+  /** A tap on the hand for a verdict, where the device has one. */
+  feel(isRight: boolean): void;
+  onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
+}

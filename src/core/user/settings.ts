@@ -1,0 +1,27 @@
+import type { RememberedDevice } from '../ports/midi';
+
+export const INPUT_MODES = ['midi', 'screen'] as const;
+
+export interface Settings {
+  readonly welcomed: boolean;
+  readonly tutorialSeen: boolean;
+  readonly inputMode: (typeof INPUT_MODES)[number];
+  readonly midiDevice?: RememberedDevice;
+  readonly soundOn: boolean;
+  readonly volume: number;
+  /** For a controller that makes no sound of its own. */
+  readonly soundMidiKeys: boolean;
+  readonly bassRoot: boolean;
+  readonly waitForMe: boolean;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  welcomed: false,
+  tutorialSeen: false,
+  inputMode: 'screen',
+  soundOn: true,
+  volume: 0.8,
+  soundMidiKeys: false,
+  bassRoot: true,
+  waitForMe: false,
+};

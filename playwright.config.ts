@@ -1,10 +1,8 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './tools/findChromium.cjs';
 
 const port = Number(process.env.E2E_PORT ?? 4791);
-const chromiumOnPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .map((name) => which.sync(name, { nothrow: true }))
-  .find(Boolean);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,7 +16,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     serviceWorkers: 'block',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath ?? undefined,
+      executablePath: findChromium(),
       args: ['--disable-quic'],
     },
   },

@@ -1,6 +1,88 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-export function HomeScreen(): ReactElement {
-  return <Text>Jazz Piano Practice</Text>;
+import { CARD_IDS, LEVEL_NAMES } from '@/core/catalogue/templates';
+import { countMastery } from '@/core/progress/cardTable';
+import { NEXT_LEVEL, standingAt } from '@/core/progress/curriculum';
+import { streakOn } from '@/core/progress/days';
+import { mostMissedCards, slowestCards } from '@/core/progress/weakSpots';
+import { resumable } from '@/core/user/openSession';
+import { useStore } from '@/state/createStore';
+import { prepareSound } from '@/state/sound';
+import { pathOfSession, startSession } from '@/state/startSession';
+import { time } from '@/state/today';
+import { user } from '@/state/user';
+import { Columns, Panel, Row, Screen } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { Figure } from '@/ui/controls/Figure';
+import { Meter } from '@/ui/controls/Meter';
+import { Text } from '@/ui/controls/Text';
+import { counted } from '@/ui/format';
+import { MasteryBar } from '@/ui/MasteryBar';
+
+import { PresetList } from './PresetList';
+
+export function HomeScreen({ notices }: { notices: ReactNode }): ReactElement {
+  const { history, open } = useStore(user);
+  const { today, thisMinute } = useStore(time);
+  useEffect(prepareSound, []);
+  const { cards, days, level } = history;
+  const { known, needed, total } = standingAt(cards, level);
+  const next = NEXT_LEVEL[level];
+  const unfinished = resumable(open, thisMinute);
+  const weakSpots = Object.entries({
+    'Most missed': mostMissedCards(cards),
+    Slowest: slowestCards(cards),
+  }).filter(([, ids]) => ids.length > 0);
+
+  const curriculum = (
+    <>
+      <Panel>
+        <Row wrap>
+          <Figure value={LEVEL_NAMES[level]} label={`Level ${level} of 4`} />
+          <Figure value={streakOn(days, today)} label="day streak" testID="streak" />
+        </Row>
+        <Meter label="Progress through this level" value={known} max={next ? needed : total} />
+        <Text kind="small">
+          {next
+            ? `Get ${counted(needed - known, 'more card')} to familiar to reach ${LEVEL_NAMES[next]}.`
+            : `${known} of this level’s ${total} cards are familiar or better.`}
+        </Text>
+        <Button
+          kind="primary"
+          label="Start"
+          onPress={() => router.push(pathOfSession(startSession({ kind: 'curriculum' })))}
+        />
+        {unfinished && unfinished.results.length > 0 && (
+          <Button
+            label={`Resume at card ${unfinished.results.length + 1}`}
+            onPress={() => router.push(pathOfSession(unfinished.plan.id))}
+          />
+        )}
+      </Panel>
+      <Panel title={`All ${counted(CARD_IDS.length, 'card')}`}>
+        <MasteryBar counts={countMastery(cards)} />
+        {weakSpots.length > 0 && (
+          <Row wrap>
+            {weakSpots.map(([label, cardIds]) => (
+              <Button
+                key={label}
+                grow
+                label={label}
+                onPress={() =>
+                  router.push(pathOfSession(startSession({ kind: 'cards', cardIds, ask: 'stack' })))
+                }
+              />
+            ))}
+          </Row>
+        )}
+      </Panel>
+    </>
+  );
+  return (
+    <Screen title="Practice">
+      {notices}
+      <Columns first={curriculum} second={<PresetList />} />
+    </Screen>
+  );
 }

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { HomeScreen } from '@/features/home/HomeScreen';
+import { StorageNotice } from '@/features/shell/StorageNotice';
+import { Welcome } from '@/features/welcome/Welcome';
+import { useStore } from '@/state/createStore';
+import { user } from '@/state/user';
+
+export default function Index(): ReactElement {
+  const Page = useStore(user).settings.welcomed ? HomeScreen : Welcome;
+  return <Page notices={<StorageNotice />} />;
+}

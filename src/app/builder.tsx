@@ -1,0 +1,1 @@
+export { BuilderSheet as default } from '@/features/builder/BuilderSheet';

@@ -1,0 +1,1 @@
+export { CellSheet as default } from '@/features/progress/CellSheet';

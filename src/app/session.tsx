@@ -1,0 +1,1 @@
+export { SessionRoute as default } from '@/features/session/SessionRoute';

@@ -1,0 +1,45 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { cardById } from '@/core/catalogue/cards';
+import { FAMILY_NAMES, templateOf } from '@/core/catalogue/templates';
+import { matchingCards } from '@/core/drills/drill';
+import { progressOf } from '@/core/progress/cardTable';
+import { withMusicSigns } from '@/core/theory/notes';
+import { withoutOctave } from '@/core/theory/spelling';
+import { pathOfSession, startSession } from '@/state/startSession';
+import { user } from '@/state/user';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { Sheet } from '@/ui/controls/Sheet';
+import { Text } from '@/ui/controls/Text';
+import { counted } from '@/ui/format';
+
+export function CellSheet(): ReactElement {
+  const { type, root } = useLocalSearchParams<{ type: string; root: string }>();
+  const cardIds = matchingCards({ chordTypes: [type], keys: [Number(root)] });
+  const [first] = cardIds;
+  if (!first) return <Redirect href="/progress" />;
+  const practise = (): void =>
+    router.replace(pathOfSession(startSession({ kind: 'cards', cardIds, ask: 'stack' })));
+  return (
+    <Sheet
+      title={`${FAMILY_NAMES[templateOf(first).family]} on ${withMusicSigns(cardById(first).root)}`}
+      size="66%"
+      onClose={() => router.dismissTo('/progress')}
+      footer={
+        <Button kind="primary" label={`Practise ${counted(cardIds.length, 'card')}`} onPress={practise} />
+      }
+    >
+      {cardIds.map(cardById).map(({ id, symbol, spelling }) => (
+        <ListRow
+          key={id}
+          title={`${withMusicSigns(symbol)} · ${templateOf(id).name}`}
+          detail={withMusicSigns(spelling.map(withoutOctave).join(' '))}
+        >
+          <Text>{progressOf(user.now.history.cards, id).level}</Text>
+        </ListRow>
+      ))}
+    </Sheet>
+  );
+}

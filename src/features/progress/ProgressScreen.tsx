@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { countMastery } from '@/core/progress/cardTable';
+import { recentDays, streakOn, totalSessions } from '@/core/progress/days';
+import { useStore } from '@/state/createStore';
+import { time } from '@/state/today';
+import { user } from '@/state/user';
+import { Columns, Panel, Row, Screen } from '@/ui/controls/Boxes';
+import { Figure } from '@/ui/controls/Figure';
+import { MasteryBar } from '@/ui/MasteryBar';
+
+import { AccuracyLine } from './AccuracyLine';
+import { HeatGrid } from './HeatGrid';
+
+export function ProgressScreen(): ReactElement {
+  const { cards, days } = useStore(user).history;
+  const { today } = useStore(time);
+  const totals = (
+    <Panel title="Mastery">
+      <MasteryBar counts={countMastery(cards)} withTestIds />
+      <Row wrap>
+        <Figure value={totalSessions(days)} label="total sessions" testID="count-sessions" />
+        <Figure value={streakOn(days, today)} label="day streak" />
+      </Row>
+    </Panel>
+  );
+  const accuracy = (
+    <Panel title="Accuracy, last 30 days">
+      <AccuracyLine days={recentDays(days, today, 30)} />
+    </Panel>
+  );
+  return (
+    <Screen title="Progress">
+      <Columns first={totals} second={accuracy} />
+      <HeatGrid cards={cards} />
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { templateOf } from '@/core/catalogue/templates';
+import type { Card } from '@/core/catalogue/types';
+import type { AskMode } from '@/core/drills/drill';
+import { comparison } from '@/core/session/feedback';
+import type { Round } from '@/core/session/types';
+import { withMusicSigns } from '@/core/theory/notes';
+import type { RunningSession } from '@/state/runSession';
+import { Text } from '@/ui/controls/Text';
+import { ChordSymbol } from '@/ui/notation/ChordSymbol';
+import { GrandStaff } from '@/ui/notation/GrandStaff';
+import { RADIUS, SPACE, useLayout } from '@/ui/theme/tokens';
+import { usePalette } from '@/ui/theme/usePalette';
+
+import { Feedback, VerdictWash } from './Feedback';
+import { IntervalStack } from './IntervalStack';
+
+interface Props {
+  readonly card: Card;
+  readonly ask: AskMode;
+  readonly round: Round;
+  readonly view: RunningSession['view'];
+  readonly symbolRef: Ref<View>;
+  readonly staffRef: Ref<View>;
+  readonly stackRef: Ref<View>;
+}
+
+/** The card. Every part has its room from the start, so nothing moves when notes or a verdict appear. */
+export function LeadSheet({ card, ask, round, view, symbolRef, staffRef, stackRef }: Props): ReactElement {
+  const { paper, rule } = usePalette();
+  const { width, height, isTablet } = useLayout();
+  const isAcross = width > height;
+  const { name, intervalLabels } = templateOf(card.id);
+  const isOpen = round.lastAttempt !== undefined;
+  const showsSymbol = isOpen || ask === 'stack' || ask === 'name';
+  const prompt = ask === 'ear' ? `By ear, over ${withMusicSigns(card.root)}` : 'Play what is written';
+  const feedback = <Feedback card={card} round={round} />;
+
+  return (
+    <View
+      testID={`card:${card.id}`}
+      style={[
+        styles.card,
+        isTablet && styles.roomy,
+        isAcross && styles.across,
+        { backgroundColor: paper, borderColor: rule },
+      ]}
+    >
+      <VerdictWash view={view} />
+      <View style={isAcross ? styles.fill : styles.heading}>
+        <View ref={symbolRef} collapsable={false} style={styles.fill}>
+          <View style={styles.symbolRoom}>
+            {showsSymbol ? (
+              <ChordSymbol
+                symbol={card.symbol}
+                style={[styles.symbol, { maxHeight: isTablet ? 280 : 140 }]}
+              />
+            ) : (
+              <Text kind="title" centred>
+                {ask === 'ear' ? 'Listen' : 'Read'}
+              </Text>
+            )}
+          </View>
+          <Text
+            kind={isTablet ? 'figure' : 'strong'}
+            color="softInk"
+            centred
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
+          >
+            {showsSymbol ? name : prompt}
+          </Text>
+        </View>
+        {isAcross && feedback}
+      </View>
+      <View style={[styles.notation, isAcross && styles.fill]}>
+        <View ref={staffRef} collapsable={false} style={styles.fill}>
+          <GrandStaff
+            bars={comparison(card, round.lastAttempt, isOpen || ask === 'staff')}
+            style={styles.fill}
+          />
+        </View>
+        <View ref={stackRef} collapsable={false} style={styles.stack}>
+          <IntervalStack
+            labels={intervalLabels}
+            shown={isOpen || ask === 'stack' ? intervalLabels.length : round.hints}
+            hinted={round.hints}
+          />
+        </View>
+      </View>
+      {!isAcross && feedback}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    marginHorizontal: SPACE.s,
+    padding: SPACE.s,
+    borderRadius: RADIUS.paper,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  roomy: { marginHorizontal: SPACE.xl, padding: SPACE.xl },
+  across: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  heading: { flex: 2 },
+  symbolRoom: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.s },
+  symbol: { flex: 1 },
+  name: { flexShrink: 0 },
+  notation: { flex: 3, flexDirection: 'row', gap: SPACE.s },
+  stack: { justifyContent: 'center', paddingRight: SPACE.xs },
+});

@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+
+import { readSessionLink } from '@/core/drills/link';
+import { resumable } from '@/core/user/openSession';
+import { useStore } from '@/state/createStore';
+import { platform } from '@/state/platform';
+import { runCards } from '@/state/runCards';
+import type { RunningSession } from '@/state/runSession';
+import { startSession } from '@/state/startSession';
+import { user } from '@/state/user';
+import { Panel, Screen } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { Text } from '@/ui/controls/Text';
+
+import { goHome, switchToSession } from './navigation';
+import { Practice, type PracticeProps } from './Practice';
+import { Summary } from './Summary';
+
+/** A link is swapped for the id of the session that it starts, so that a reload resumes and does not restart. */
+export function SessionRoute(): ReactElement | null {
+  const { id, cards, ask } = useLocalSearchParams<{ id?: string; cards?: string; ask?: string }>();
+  const link = useMemo(
+    () => (cards === undefined ? undefined : readSessionLink(String(cards), ask && String(ask))),
+    [cards, ask],
+  );
+  useEffect(() => {
+    if (link && 'source' in link) switchToSession(startSession(link.source));
+  }, [link]);
+
+  if (link) return 'problem' in link ? <DeadEnd title="This link won’t open" message={link.problem} /> : null;
+  return <StoredSession key={id} id={id} />;
+}
+
+function StoredSession({ id }: { id: string | undefined }): ReactElement | null {
+  const [{ open, before }] = useState(() => ({
+    open: resumable(user.now.open, platform().clock.now()),
+    before: user.now.history,
+  }));
+  const [session, setSession] = useState<RunningSession>();
+  const [hasEnded, setHasEnded] = useState(!open || open.plan.id !== (id ?? open.plan.id));
+  useEffect(() => {
+    if (!open || hasEnded) return undefined;
+    const running = runCards(open, () => setHasEnded(true));
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the session holds timers and listeners, so an effect must own it
+    setSession(running);
+    return running.stop;
+  }, [open, hasEnded]);
+
+  if (!open || hasEnded) {
+    return (
+      <DeadEnd
+        title="Session over"
+        message="This session was finished, or was left for more than 30 minutes. Every answer in it is saved."
+      />
+    );
+  }
+  return session ? <LiveSession session={session} plan={open.plan} before={before} /> : null;
+}
+
+function LiveSession({
+  session,
+  plan,
+  before,
+}: Omit<PracticeProps, 'round'> & { before: typeof user.now.history }): ReactElement {
+  const { round } = useStore(session.view);
+  if (round.phase === 'finished') return <Summary plan={plan} results={round.results} before={before} />;
+  return <Practice session={session} plan={plan} round={round} />;
+}
+
+function DeadEnd({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Screen title={title} narrow>
+      <Panel>
+        <Text>{message}</Text>
+        <Button
+          kind="primary"
+          label="Start practising"
+          onPress={() => switchToSession(startSession({ kind: 'curriculum' }))}
+        />
+        <Button label="Home" onPress={goHome} />
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { cardById } from '@/core/catalogue/cards';
+import { LEVEL_NAMES, templateOf } from '@/core/catalogue/templates';
+import type { SessionPlan } from '@/core/drills/plan';
+import { streakOn } from '@/core/progress/days';
+import type { History } from '@/core/progress/history';
+import { type ResultKind, summarise } from '@/core/session/summary';
+import type { Result } from '@/core/session/types';
+import { withMusicSigns } from '@/core/theory/notes';
+import { useStore } from '@/state/createStore';
+import { shareDrill } from '@/state/shareDrill';
+import { startSession } from '@/state/startSession';
+import { time } from '@/state/today';
+import { user } from '@/state/user';
+import { Columns, Panel, Row, Screen } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { Figure } from '@/ui/controls/Figure';
+import { ListRow } from '@/ui/controls/ListRow';
+import { Text } from '@/ui/controls/Text';
+import { percent, seconds } from '@/ui/format';
+
+import { goHome, switchToSession } from './navigation';
+
+const KINDS: readonly (readonly [ResultKind, string])[] = [
+  ['firstTry', 'Right first time'],
+  ['later', 'Right after a retry or hint'],
+  ['revealed', 'Revealed'],
+  ['skipped', 'Skipped'],
+];
+
+const symbolOf = (cardId: string): string => withMusicSigns(cardById(cardId).symbol);
+
+export function Summary({
+  plan,
+  results,
+  before,
+}: {
+  plan: SessionPlan;
+  results: readonly Result[];
+  before: History;
+}): ReactElement {
+  const { history } = useStore(user);
+  const { today } = useStore(time);
+  const { accuracy, byKind, typicalMs, levelChanges, missedCardIds } = summarise(
+    results,
+    before.cards,
+    history.cards,
+  );
+  const repeatMissed = (): void =>
+    switchToSession(startSession({ kind: 'cards', cardIds: missedCardIds, ask: plan.ask }));
+  const hasMisses = missedCardIds.length > 0;
+
+  const totals = (
+    <Panel>
+      <Row wrap>
+        <Figure value={percent(accuracy)} label="accuracy" />
+        <Figure value={streakOn(history.days, today)} label="day streak" />
+        {typicalMs !== undefined && <Figure value={seconds(typicalMs)} label="to answer" />}
+      </Row>
+      {history.level > before.level && (
+        <Text kind="strong" color="right">{`You have reached ${LEVEL_NAMES[history.level]}.`}</Text>
+      )}
+      {hasMisses && <Button kind="primary" label="Repeat missed" onPress={repeatMissed} />}
+      <Row wrap>
+        <Button grow kind={hasMisses ? 'plain' : 'primary'} label="Home" onPress={goHome} />
+        <Button grow label="Go again" onPress={() => switchToSession(startSession(plan.source))} />
+      </Row>
+      <Button
+        kind="quiet"
+        label="Share these cards"
+        onPress={() => void shareDrill(plan.cardIds, plan.ask)}
+      />
+    </Panel>
+  );
+  const details = (
+    <>
+      <Panel title="Cards">
+        {KINDS.map(([kind, title]) => (
+          <Fragment key={kind}>
+            {byKind[kind].length > 0 && (
+              <ListRow title={title} detail={byKind[kind].map(({ cardId }) => symbolOf(cardId)).join(', ')}>
+                <Text kind="figure">{byKind[kind].length}</Text>
+              </ListRow>
+            )}
+          </Fragment>
+        ))}
+      </Panel>
+      <Panel title="Level changes">
+        {levelChanges.length === 0 && (
+          <Text color="softInk">None this time. Two first tries in a row make a card familiar.</Text>
+        )}
+        {levelChanges.map(({ cardId, from, to }) => (
+          <ListRow key={cardId} title={symbolOf(cardId)} detail={templateOf(cardId).name}>
+            <Text>{`${from} to ${to}`}</Text>
+          </ListRow>
+        ))}
+      </Panel>
+    </>
+  );
+  return (
+    <Screen title="Session complete">
+      <Columns first={totals} second={details} />
+    </Screen>
+  );
+}

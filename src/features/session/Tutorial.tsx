@@ -1,0 +1,83 @@
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { Panel, Row } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { Overlay } from '@/ui/controls/Dialog';
+import { Text } from '@/ui/controls/Text';
+import { SPACE, useLayout } from '@/ui/theme/tokens';
+import { usePalette } from '@/ui/theme/usePalette';
+
+const STEPS = [
+  ['symbol', 'The chord', 'Play this chord, in the voicing named under it. Any octave will do.'],
+  ['staff', 'The staff', 'After you play, the target appears here, beside any wrong notes.'],
+  ['stack', 'The interval stack', 'The notes to play, from the bottom up. Order matters.'],
+  [
+    'keys',
+    'The keyboard',
+    'On screen, a tap holds a key and a second tap lets it go. On a MIDI keyboard, just play.',
+  ],
+  ['progress', 'Your progress', 'You get three attempts at each card. One that you miss comes back soon.'],
+] as const;
+const NOTE_WIDTH = 320;
+
+interface Props {
+  readonly targets: Readonly<Record<(typeof STEPS)[number][0], RefObject<View | null>>>;
+  readonly onDone: () => void;
+}
+
+export function Tutorial({ targets, onDone }: Props): ReactElement {
+  const { scrim, brass } = usePalette();
+  const { width, height } = useLayout();
+  const [step, setStep] = useState(0);
+  const [spot, setSpot] = useState<LayoutRectangle>({ x: 0, y: 0, width: 0, height: 0 });
+  const [name, title, words] = STEPS[step] ?? STEPS[0];
+  const target = targets[name];
+  useEffect(() => {
+    target.current?.measureInWindow((x, y, w, h) =>
+      setSpot({ x: x - 4, y: y - 4, width: w + 8, height: h + 8 }),
+    );
+  }, [target, width, height]);
+
+  // The note goes to whichever side of the spot has the most room.
+  const isBeside = width > height && spot.width < width * 0.6;
+  const place = {
+    justifyContent: isBeside ? 'center' : spot.y > height - spot.y - spot.height ? 'flex-start' : 'flex-end',
+    alignItems: !isBeside ? 'center' : spot.x > width - spot.x - spot.width ? 'flex-start' : 'flex-end',
+  } as const;
+  const isLast = step === STEPS.length - 1;
+  return (
+    <Overlay label="Tutorial" onClose={onDone}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Path
+          fill={scrim}
+          fillRule="evenodd"
+          d={`M0 0H${width}V${height}H0ZM${spot.x} ${spot.y}h${spot.width}v${spot.height}h${-spot.width}Z`}
+        />
+        <Rect {...spot} rx={4} fill="none" stroke={brass} strokeWidth={3} />
+      </Svg>
+      <View style={[styles.room, place, { paddingVertical: height > 700 ? height / 12 : SPACE.s }]}>
+        <View aria-live="polite" style={styles.note}>
+          <Panel title={title}>
+            <Text>{words}</Text>
+            <Row spread>
+              <Text kind="small">{`Step ${step + 1} of ${STEPS.length}`}</Text>
+              <Button kind="quiet" label="Skip tour" testID="tutorial-skip" onPress={onDone} />
+              <Button
+                kind="primary"
+                label={isLast ? 'Done' : 'Next'}
+                onPress={isLast ? onDone : () => setStep(step + 1)}
+              />
+            </Row>
+          </Panel>
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, paddingHorizontal: SPACE.s },
+  note: { width: '100%', maxWidth: NOTE_WIDTH },
+});

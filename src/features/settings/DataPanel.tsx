@@ -1,0 +1,99 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { countMastery } from '@/core/progress/cardTable';
+import { totalSessions } from '@/core/progress/days';
+import type { UserData } from '@/core/user/userData';
+import { exportBackup, listSnapshots, pickBackup, resetProgress, restore } from '@/state/backup';
+import { useStore } from '@/state/createStore';
+import type { BackupReading } from '@/state/storage/backupFile';
+import { unpackData } from '@/state/storage/pack';
+import type { Snapshot } from '@/state/storage/records';
+import { user } from '@/state/user';
+import { Panel } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { Dialog } from '@/ui/controls/Dialog';
+import { ListRow } from '@/ui/controls/ListRow';
+import { Text } from '@/ui/controls/Text';
+import { counted, dateAndTime } from '@/ui/format';
+
+function describe({ history, presets }: Pick<UserData, 'history' | 'presets'>): string {
+  const { mastered, familiar } = countMastery(history.cards);
+  return `${counted(totalSessions(history.days), 'session')}, ${mastered} mastered, ${familiar} familiar, ${counted(presets.length, 'preset')}`;
+}
+
+export function DataPanel(): ReactElement {
+  const [asking, setAsking] = useState<BackupReading | 'reset' | 'resetAgain'>();
+  const [snapshots, setSnapshots] = useState<readonly Snapshot[]>([]);
+  const { history, presets } = useStore(user);
+  useEffect(() => void listSnapshots().then(setSnapshots), [asking]);
+  const close = (): void => setAsking(undefined);
+  const confirm = (
+    title: string,
+    words: string,
+    label: string,
+    act: () => void,
+    next?: 'resetAgain',
+  ): ReactElement => (
+    <Dialog title={title} onClose={close}>
+      <Text>{words}</Text>
+      <Button
+        kind="danger"
+        label={label}
+        onPress={() => {
+          act();
+          setAsking(next);
+        }}
+      />
+      <Button label="Cancel" onPress={close} />
+    </Dialog>
+  );
+
+  const question = (): ReactElement | undefined => {
+    if (asking === undefined) return undefined;
+    if (asking === 'reset') {
+      return confirm(
+        'Reset progress?',
+        'Every card returns to new. Sessions, streak and level are cleared. Presets and settings are kept.',
+        'Continue',
+        close,
+        'resetAgain',
+      );
+    }
+    if (asking === 'resetAgain')
+      return confirm(
+        'Are you sure?',
+        `You have ${describe({ history, presets })}.`,
+        'Yes, reset',
+        resetProgress,
+      );
+    if ('problem' in asking) {
+      return (
+        <Dialog title="Nothing was restored" onClose={close}>
+          <Text>{asking.problem}</Text>
+          <Button label="OK" onPress={close} />
+        </Dialog>
+      );
+    }
+    const { savedAt, data } = asking.backup;
+    const words = `The copy from ${dateAndTime(savedAt)} has ${describe(data)}. It replaces your ${describe({ history, presets })}.`;
+    return confirm('Restore this copy?', words, 'Restore', () => restore(data));
+  };
+
+  return (
+    <Panel title="Your practice">
+      <Text color="softInk">It is stored only on this device, so export a backup now and then.</Text>
+      <Button label="Export backup" onPress={() => void exportBackup()} />
+      <Button label="Restore from a file" onPress={() => void pickBackup().then(setAsking)} />
+      <Button kind="danger" label="Reset progress" onPress={() => setAsking('reset')} />
+      {snapshots.map(({ before, at, data }, index) => (
+        <ListRow key={index} title={`Before ${before}`} detail={dateAndTime(at)}>
+          <Button
+            label="Bring back"
+            onPress={() => setAsking({ backup: { savedAt: at, data: unpackData(data) } })}
+          />
+        </ListRow>
+      ))}
+      {question()}
+    </Panel>
+  );
+}

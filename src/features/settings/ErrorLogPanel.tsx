@@ -1,0 +1,37 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { clearErrorLog, type LoggedError, loggedErrors } from '@/state/errorLog';
+import { loadSchema } from '@/state/storage/loadSchema';
+import { Panel } from '@/ui/controls/Boxes';
+import { Button } from '@/ui/controls/Button';
+import { ListRow } from '@/ui/controls/ListRow';
+import { Text } from '@/ui/controls/Text';
+import { dateAndTime } from '@/ui/format';
+
+export function ErrorLogPanel(): ReactElement {
+  const [errors, setErrors] = useState<readonly LoggedError[]>([]);
+  useFocusEffect(
+    useCallback(() => void loadSchema().then((schema) => setErrors(loggedErrors(schema.loggedError))), []),
+  );
+  const clear = (): void => {
+    clearErrorLog();
+    setErrors([]);
+  };
+  return (
+    <Panel title="Error log">
+      {errors.map(({ at, area, message, appVersion, inputMode }, index) => (
+        <ListRow
+          key={index}
+          title={message}
+          detail={`${dateAndTime(at)} · ${area} · ${appVersion} · ${inputMode}`}
+        />
+      ))}
+      {errors.length === 0 ? (
+        <Text color="softInk">Nothing has gone wrong.</Text>
+      ) : (
+        <Button label="Clear log" onPress={clear} />
+      )}
+    </Panel>
+  );
+}

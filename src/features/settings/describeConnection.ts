@@ -1,0 +1,24 @@
+import type { MidiConnection } from '@/core/ports/midi';
+
+export function describeConnection(connection: MidiConnection): string {
+  switch (connection.status) {
+    case 'off':
+      return 'Playing on the on-screen piano.';
+    case 'starting':
+      return 'Looking for keyboards. Allow MIDI if you are asked.';
+    case 'unsupported':
+      return 'This browser has no MIDI. Use Chrome or Edge for a keyboard, or play on the on-screen piano.';
+    case 'missingModule':
+      return 'This build cannot reach a keyboard. Use the web app in Chrome or Edge, or play on the on-screen piano.';
+    case 'denied':
+      return 'MIDI is blocked. Plug the keyboard in, allow MIDI in this site’s settings, then try again.';
+    case 'waiting':
+      return 'No keyboard is connected. Plug one in, or choose one if it is listed. Until then you play on screen.';
+    case 'connecting':
+      return `Connecting to ${connection.device.name}…`;
+    case 'busy':
+      return `${connection.device.name} is in use. Close other music programs, then try again.`;
+    case 'connected':
+      return `Connected to ${connection.device.name}.`;
+  }
+}

@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/ui/controls/Icon';
+import { Text } from '@/ui/controls/Text';
+import { RADIUS, SPACE, useLayout } from '@/ui/theme/tokens';
+import { usePalette } from '@/ui/theme/usePalette';
+
+const TABS = [
+  { route: 'index', label: 'Practice', icon: 'keys' },
+  { route: 'progress', label: 'Progress', icon: 'chart' },
+  { route: 'settings', label: 'Settings', icon: 'sliders' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { paper, rule, brassWash } = usePalette();
+  const { isWide } = useLayout();
+  const place = isWide
+    ? { borderRightWidth: 1, paddingTop: insets.top + SPACE.l, paddingLeft: insets.left + SPACE.xs }
+    : ({ borderTopWidth: 1, flexDirection: 'row', paddingBottom: insets.bottom + SPACE.xs } as const);
+  return (
+    <View role="tablist" style={[styles.bar, place, { backgroundColor: paper, borderColor: rule }]}>
+      {TABS.map(({ route, label, icon }) => {
+        const isShown = state.routes[state.index]?.name === route;
+        return (
+          <Pressable
+            key={route}
+            role="tab"
+            aria-label={label}
+            aria-selected={isShown}
+            onPress={() => navigation.navigate(route)}
+            style={({ pressed }) => [
+              styles.tab,
+              isWide ? styles.inRail : styles.inBar,
+              (isShown || pressed) && { backgroundColor: brassWash },
+            ]}
+          >
+            <Icon name={icon} color={isShown ? 'ink' : 'softInk'} />
+            <Text kind="small" color={isShown ? 'ink' : 'softInk'} maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: SPACE.xs, gap: SPACE.xs },
+  tab: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  inBar: { flex: 1, minHeight: 50 },
+  inRail: { width: 80, minHeight: 64 },
+});

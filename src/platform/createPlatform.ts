@@ -1,0 +1,41 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+import { createMidiInput } from '@/core/midi/input';
+import type { Clock, Platform } from '@/core/ports/platform';
+import type { Report } from '@/core/ports/reporter';
+
+import { createSound } from './audio/createSound';
+import { feel } from './feel';
+import { files } from './files/files';
+import { midiBackend } from './midi/midiBackend';
+import { deviceStorage } from './storage/deviceStorage';
+import { toast } from './toast/toast';
+
+const clock: Clock = { now: () => Date.now(), elapsed: () => performance.now() };
+
+export function createPlatform(report: Report): Platform {
+  return {
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    clock,
+    storage: deviceStorage,
+    midi: createMidiInput(midiBackend, clock.elapsed),
+    sound: createSound(report),
+    files,
+    newId: randomUUID,
+    newSeed: () => Math.floor(Math.random() * 2 ** 31),
+    toast,
+    feel,
+    onForegroundChange(listener) {
+      // iOS is also "inactive" under a system sheet, which is not leaving the app.
+      let wasInForeground = AppState.currentState !== 'background';
+      const subscription = AppState.addEventListener('change', (state) => {
+        const inForeground = state !== 'background';
+        if (inForeground !== wasInForeground) listener(inForeground);
+        wasInForeground = inForeground;
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { Files } from '@/core/ports/files';
+
+/** Long enough for any browser to have begun the download. */
+const DOWNLOAD_START_MS = 60_000;
+
+export const files: Files = {
+  pick: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+      const finish = (): void => {
+        const file = input.files?.[0];
+        input.remove();
+        resolve(
+          file && {
+            name: file.name,
+            size: file.size,
+            bytes: async () => new Uint8Array(await file.arrayBuffer()),
+          },
+        );
+      };
+      input.addEventListener('change', finish);
+      input.addEventListener('cancel', finish);
+      document.body.append(input);
+      input.click();
+    }),
+  async saveJson(name, text) {
+    const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  },
+  async shareLink(path) {
+    await navigator.clipboard.writeText(location.origin + path);
+    return 'copied';
+  },
+};

@@ -1,0 +1,37 @@
+import type { MidiBackend } from '@/core/ports/midi';
+
+let access: MIDIAccess | undefined;
+
+function pluggedIn(): MIDIInput[] {
+  const inputs: MIDIInput[] = [];
+  access?.inputs.forEach((input) => inputs.push(input));
+  return inputs.filter((input) => input.state !== 'disconnected');
+}
+
+export const midiBackend: MidiBackend = {
+  async watch(onPorts) {
+    if (!navigator.requestMIDIAccess) return 'unsupported';
+    if (access) access.onstatechange = null;
+    access = await navigator.requestMIDIAccess().catch(() => undefined);
+    if (!access) return 'denied';
+    const list = (): void =>
+      onPorts(
+        pluggedIn().map(({ id, name }) => ({ id, name: name || 'MIDI keyboard', transport: 'unknown' })),
+      );
+    access.onstatechange = list;
+    list();
+    return 'ready';
+  },
+
+  async open(id, onBytes) {
+    const input = pluggedIn().find((port) => port.id === id);
+    if (!input) throw new Error('The keyboard is gone');
+    // Setting the handler would open the port too, but would hide that another program holds it.
+    await input.open();
+    const handler = ({ data }: MIDIMessageEvent): void => onBytes(data ?? []);
+    input.onmidimessage = handler;
+    return () => {
+      if (input.onmidimessage === handler) input.onmidimessage = null;
+    };
+  },
+};

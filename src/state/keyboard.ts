@@ -1,0 +1,73 @@
+import { createKeyLights } from '@/core/capture/keyLights';
+import type { MidiChange, MidiConnection, MidiDevice } from '@/core/ports/midi';
+import type { Unsubscribe } from '@/core/ports/notes';
+
+import { createStore } from './createStore';
+import { platform } from './platform';
+import { soundKey } from './sound';
+import { changeSettings, user } from './user';
+
+export interface KeyboardState {
+  readonly connection: MidiConnection;
+  readonly devices: readonly MidiDevice[];
+  readonly drumChannelHeard: boolean;
+}
+
+const UNPLUGGED: KeyboardState = {
+  connection: { status: 'off' },
+  devices: [],
+  drumChannelHeard: false,
+};
+
+export const keyboard = createStore<KeyboardState>(UNPLUGGED);
+export const heldKeys = createKeyLights();
+
+export function followKeyboard(): Unsubscribe {
+  const { midi, onForegroundChange } = platform();
+  keyboard.set(UNPLUGGED);
+  const stops = [
+    midi.onNote(({ type, note, velocity }) => {
+      heldKeys.set(note, type === 'noteOn');
+      if (user.now.settings.soundMidiKeys) soundKey(note, type === 'noteOn', velocity);
+    }),
+    midi.onChange(followChange),
+    onForegroundChange(releaseKeys),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+    midi.stop();
+    heldKeys.setAll([]);
+  };
+}
+
+export function listenToKeyboard(): void {
+  if (user.now.settings.inputMode !== 'midi') changeSettings({ inputMode: 'midi' });
+  platform().midi.start(user.now.settings.midiDevice);
+}
+
+export function chooseOnScreenPiano(): void {
+  changeSettings({ inputMode: 'screen' });
+  platform().midi.stop();
+}
+
+function followChange(change: MidiChange): void {
+  switch (change.type) {
+    case 'devices':
+      return keyboard.set({ devices: change.list });
+    case 'drumChannelHeard':
+      return keyboard.set({ drumChannelHeard: true });
+    case 'connection': {
+      const { connection } = change;
+      releaseKeys();
+      keyboard.set({ connection, drumChannelHeard: false });
+      if (connection.status !== 'connected') return;
+      const isKnown = JSON.stringify(connection.remember) === JSON.stringify(user.now.settings.midiDevice);
+      if (!isKnown) changeSettings({ midiDevice: connection.remember });
+    }
+  }
+}
+
+function releaseKeys(): void {
+  for (const note of heldKeys.lit()) soundKey(note, false);
+  heldKeys.setAll([]);
+}

@@ -1,0 +1,34 @@
+import { subscribeKey } from 'valtio/utils';
+
+import type { Unsubscribe } from '@/core/ports/notes';
+import type { Platform } from '@/core/ports/platform';
+
+import { tagReportsWith } from './errorLog';
+import { followKeyboard, listenToKeyboard } from './keyboard';
+import { connectPlatform } from './platform';
+import { followSoundSettings } from './sound';
+import { followTime } from './today';
+import { openUserData, save, saving, user } from './user';
+
+/** Connects the stores to the outside world. */
+export function startApp(platform: Platform): Unsubscribe {
+  connectPlatform(platform);
+  tagReportsWith(() => user.now.settings.inputMode);
+  const stops = [
+    openUserData(),
+    followTime(),
+    followKeyboard(),
+    followSoundSettings(),
+    platform.onForegroundChange(save),
+  ];
+  const stopWaiting = subscribeKey(
+    saving.now,
+    'status',
+    () => {
+      stopWaiting();
+      if (user.now.settings.inputMode === 'midi') listenToKeyboard();
+    },
+    true,
+  );
+  return () => [...stops, stopWaiting].forEach((stop) => stop());
+}

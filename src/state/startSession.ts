@@ -1,0 +1,24 @@
+import { planSession, type SessionSource } from '@/core/drills/plan';
+
+import { platform } from './platform';
+import { prepareSound } from './sound';
+import { commit, NOT_SAVING, saving, user } from './user';
+
+/** Plans a session in place of any open one, and gives its id. */
+export function startSession(source: SessionSource): string {
+  const { newId, newSeed, clock, toast } = platform();
+  const plan = planSession(source, user.now.history, {
+    id: newId(),
+    seed: newSeed(),
+    startedAt: clock.now(),
+  });
+  commit({ type: 'sessionStarted', plan });
+  prepareSound();
+  const warning = NOT_SAVING[saving.now.status];
+  if (warning) toast({ kind: 'error', title: warning });
+  return plan.id;
+}
+
+export function pathOfSession(id: string): string {
+  return `/session?id=${id}`;
+}

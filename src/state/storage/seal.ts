@@ -1,0 +1,26 @@
+import { str as crc32 } from 'crc-32';
+
+/** Rises whenever an older app could misread what this one stores. */
+export const FORMAT_VERSION = 1;
+
+const SEALED = /^(\d+):(-?\w+):/;
+
+function checksum(version: number, json: string): string {
+  return crc32(json, version).toString(36);
+}
+
+/** `version:checksum:JSON`. The checksum catches damage that still parses, such as a changed digit. */
+export function seal(value: unknown, version = FORMAT_VERSION): string {
+  const json = JSON.stringify(value);
+  return `${version}:${checksum(version, json)}:${json}`;
+}
+
+export function unseal(text: string): { version: number; json: string } | undefined {
+  const [header, version, sum] = SEALED.exec(text) ?? [];
+  const json = text.slice(header?.length);
+  return header && sum === checksum(Number(version), json) ? { version: Number(version), json } : undefined;
+}
+
+export function isFromNewerApp(text: string): boolean {
+  return parseInt(text, 10) > FORMAT_VERSION && unseal(text) !== undefined;
+}

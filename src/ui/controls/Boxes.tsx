@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE, useLayout } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Text } from './Text';
+
+export function Row({
+  wrap,
+  spread,
+  style,
+  ...rest
+}: ViewProps & { wrap?: boolean; spread?: boolean }): ReactElement {
+  return <View style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
+}
+
+export function Panel({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+  const { paper, rule } = usePalette();
+  return (
+    <View style={[styles.panel, { backgroundColor: paper, borderColor: rule }]}>
+      {title && <Text kind="heading">{title}</Text>}
+      {children}
+    </View>
+  );
+}
+
+/** Side by side where there is room, otherwise one under the other. */
+export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const { isWide } = useLayout();
+  const column = [styles.stack, isWide && styles.fill];
+  return (
+    <View style={[styles.stack, isWide && styles.across]}>
+      <View style={column}>{first}</View>
+      <View style={column}>{second}</View>
+    </View>
+  );
+}
+
+export function Screen({
+  title,
+  narrow,
+  children,
+}: {
+  title: string;
+  narrow?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const { top, bottom, right } = useSafeAreaInsets();
+  const { isTablet } = useLayout();
+  const margin = isTablet ? SPACE.xl : SPACE.m;
+  return (
+    <View
+      role="main"
+      style={[styles.fill, { backgroundColor: usePalette().ground, paddingTop: top, paddingRight: right }]}
+    >
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[
+          styles.page,
+          narrow && styles.narrow,
+          { padding: margin, paddingBottom: margin + bottom },
+        ]}
+      >
+        <Text kind="title" centred={narrow} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Fills the room that it is given, and tells its child how much that is. */
+export function Measured({
+  style,
+  children,
+}: {
+  style?: ViewProps['style'];
+  children: (width: number, height: number) => ReactNode;
+}): ReactElement {
+  const [size, setSize] = useState<{ width: number; height: number }>();
+  return (
+    <View
+      style={style}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
+    >
+      {size && children(size.width, size.height)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  panel: { padding: SPACE.l, gap: SPACE.m, borderRadius: RADIUS.paper, borderWidth: 1 },
+  stack: { gap: SPACE.m },
+  across: { flexDirection: 'row', alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  page: { gap: SPACE.m, width: '100%', maxWidth: 1100, alignSelf: 'center' },
+  narrow: { maxWidth: 520, flexGrow: 1, justifyContent: 'center' },
+  title: { paddingHorizontal: SPACE.xs, flexShrink: 0 },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE, TARGET } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  readonly label: string;
+  readonly onPress: () => void;
+  /** `icon` shows no words, and keeps the label for screen readers. */
+  readonly kind?: 'primary' | 'plain' | 'quiet' | 'danger' | 'icon';
+  readonly icon?: IconName;
+  readonly disabled?: boolean;
+  readonly grow?: boolean;
+  readonly testID?: string;
+}
+
+const INKS = {
+  primary: 'onBrass',
+  plain: 'ink',
+  quiet: 'brassInk',
+  danger: 'wrong',
+  icon: 'softInk',
+} as const;
+
+export function Button({
+  label,
+  onPress,
+  kind = 'plain',
+  icon,
+  disabled,
+  grow,
+  testID,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const looks = {
+    primary: { backgroundColor: palette.brass },
+    plain: { borderColor: palette.outline },
+    danger: { borderColor: palette.wrong },
+    quiet: { paddingHorizontal: SPACE.s },
+    icon: { paddingHorizontal: 0 },
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      testID={testID}
+      style={({ pressed }) => [
+        styles.button,
+        looks[kind],
+        grow && styles.grow,
+        { opacity: disabled ? 0.4 : pressed ? 0.6 : 1 },
+      ]}
+    >
+      {icon && <Icon name={icon} color={INKS[kind]} />}
+      {kind !== 'icon' && (
+        <Text kind="strong" color={INKS[kind]} centred>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: SPACE.l,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  grow: { flexGrow: 1 },
+});

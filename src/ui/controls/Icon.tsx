@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Palette } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
+
+const PATHS = {
+  close: 'M6 6l12 12M18 6L6 18',
+  check: 'M5 12.5l4.5 4.5L19 7.5',
+  info: 'M12 3a9 9 0 100 18 9 9 0 000-18zM12 11v5.5M12 7.7v.1',
+  left: 'M14.5 6l-6 6 6 6',
+  right: 'M9.5 6l6 6-6 6',
+  more: 'M5 11.5v1M12 11.5v1M19 11.5v1',
+  plus: 'M12 5v14M5 12h14',
+  minus: 'M5 12h14',
+  listen: 'M4 9.5v5h3.5L12 18.5v-13L7.5 9.5zM15.5 9a4 4 0 010 6M18 6.5a7.5 7.5 0 010 11',
+  keys: 'M3.5 5h17v14h-17zM9.2 13v6M14.8 13v6M8.5 5v8h1.4V5M14.1 5v8h1.4V5',
+  chart: 'M5 19v-6M12 19V5M19 19V9',
+  sliders: 'M4 7h16M4 17h16M9 4.5v5M15 14.5v5',
+} as const;
+
+export type IconName = keyof typeof PATHS;
+
+export function Icon({
+  name,
+  color = 'ink',
+  size = 22,
+}: {
+  name: IconName;
+  color?: keyof Palette;
+  size?: number;
+}): ReactElement {
+  const stroke = usePalette()[color];
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path
+        d={PATHS[name]}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

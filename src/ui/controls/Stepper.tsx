@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Button } from './Button';
+import { ListRow } from './ListRow';
+import { Text } from './Text';
+
+interface Props {
+  readonly label: string;
+  readonly value: number;
+  readonly shown: string;
+  readonly min: number;
+  readonly max: number;
+  readonly step: number;
+  readonly onChange: (value: number) => void;
+}
+
+export function Stepper({ label, value, shown, min, max, step, onChange }: Props): ReactElement {
+  return (
+    <ListRow title={label}>
+      <Button
+        kind="icon"
+        icon="minus"
+        label={`Less ${label}`}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text kind="strong" aria-live="polite">
+        {shown}
+      </Text>
+      <Button
+        kind="icon"
+        icon="plus"
+        label={`More ${label}`}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </ListRow>
+  );
+}

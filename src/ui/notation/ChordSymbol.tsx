@@ -1,0 +1,29 @@
+import { memo, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { viewBoxOf } from '@/core/engraving/glyphs';
+import { engraveSymbol, spokenSymbol } from '@/core/engraving/symbol';
+
+import { usePalette } from '../theme/usePalette';
+
+/** As large as fits the box that `style` gives it. */
+export const ChordSymbol = memo(function ChordSymbol({
+  symbol,
+  style,
+}: {
+  symbol: string;
+  style: ViewProps['style'];
+}): ReactElement {
+  const { ink } = usePalette();
+  const { glyphs, frame } = engraveSymbol(symbol);
+  return (
+    <View accessible role="img" aria-label={spokenSymbol(symbol)} style={style}>
+      <Svg width="100%" height="100%" viewBox={viewBoxOf(frame)} style={{ position: 'absolute' }}>
+        {glyphs.map(({ path, transform }) => (
+          <Path key={transform} d={path} transform={transform} fill={ink} />
+        ))}
+      </Svg>
+    </View>
+  );
+});

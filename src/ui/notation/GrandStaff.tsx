@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { type Box, viewBoxOf } from '@/core/engraving/glyphs';
+import { type Bar, CAPTION_SIZE, engraveGrandStaff } from '@/core/engraving/grandStaff';
+import { spokenSymbol } from '@/core/engraving/symbol';
+
+import { FONTS } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+
+/** Text is set larger and scaled down, since browsers round tiny font sizes. */
+const TEXT_SCALE = 10;
+
+function rectangles(boxes: readonly Box[]): string {
+  return boxes.map(({ left, top, right, bottom }) => `M${left} ${top}H${right}V${bottom}H${left}Z`).join('');
+}
+
+export function GrandStaff({
+  bars,
+  style,
+}: {
+  bars: readonly Bar[];
+  style: ViewProps['style'];
+}): ReactElement {
+  const { ink, softInk, wrong } = usePalette();
+  const staff = engraveGrandStaff(bars);
+  const spoken = bars
+    .filter((bar) => bar.notes.length > 0)
+    .map((bar) => `${bar.caption}: ${bar.notes.map((note) => spokenSymbol(note.name)).join(', ')}`);
+  return (
+    <View accessible role="img" aria-label={spoken.join('. ') || 'Grand staff, notes hidden'} style={style}>
+      <Svg width="100%" height="100%" viewBox={viewBoxOf(staff.frame)} style={{ position: 'absolute' }}>
+        <Path d={rectangles(staff.lines)} fill={softInk} />
+        {staff.signs.map(({ path, transform }) => (
+          <Path key={transform} d={path} transform={transform} fill={ink} />
+        ))}
+        {staff.bars.map(
+          ({ left, right, caption, chord }) =>
+            chord && (
+              <G key={left}>
+                <G transform={`translate(${chord.offset} 0)`}>
+                  <Path d={rectangles(chord.ledgers)} fill={ink} />
+                  {[...chord.heads, ...chord.accidentals].map(({ path, transform, isWrong }) => (
+                    <Path key={transform} d={path} transform={transform} fill={isWrong ? wrong : ink} />
+                  ))}
+                </G>
+                <G transform={`translate(${(left + right) / 2} ${staff.captionY}) scale(${1 / TEXT_SCALE})`}>
+                  <Text
+                    textAnchor="middle"
+                    fontFamily={FONTS.text}
+                    fontSize={CAPTION_SIZE * TEXT_SCALE}
+                    fill={softInk}
+                  >
+                    {caption}
+                  </Text>
+                </G>
+              </G>
+            ),
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
+
+export interface TouchSurfaceProps {
+  readonly width: number;
+  readonly height: number;
+  /** `x` and `y` are measured from the surface's corner. */
+  readonly onDown: (finger: string, x: number, y: number) => void;
+  /** `wasScroll`: the finger went on to scroll the piano, so it did not mean the key. */
+  readonly onUp: (finger: string, wasScroll: boolean) => void;
+  readonly children: ReactNode;
+}
+
+/** Raw touches, since a Pressable sees only the first finger. */
+export function TouchSurface({ width, height, onDown, onUp, children }: TouchSurfaceProps): ReactElement {
+  const surface = useRef<View>(null);
+  const lift = (wasScroll: boolean) => (event: GestureResponderEvent) =>
+    event.nativeEvent.changedTouches.forEach((touch) => onUp(String(touch.identifier), wasScroll));
+  return (
+    <View
+      ref={surface}
+      collapsable={false}
+      style={{ width, height }}
+      onTouchStart={({ nativeEvent: { changedTouches } }) =>
+        surface.current?.measure((_x, _y, _width, _height, left, top) =>
+          changedTouches.forEach((touch) =>
+            onDown(String(touch.identifier), touch.pageX - left, touch.pageY - top),
+          ),
+        )
+      }
+      onTouchEnd={lift(false)}
+      onTouchCancel={lift(true)}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { HIGHEST_KEY, LOWEST_KEY, pitchClassOf } from '@/core/theory/notes';
+
+/** Lengths are in white keys, from the left end of the keyboard. */
+export interface Key {
+  readonly note: number;
+  readonly isBlack: boolean;
+  readonly left: number;
+  readonly width: number;
+}
+
+export interface KeyWindow {
+  readonly first: number;
+  readonly whites: number;
+}
+
+export const WHITE_KEYS = 52;
+export const BLACK_LENGTH = 0.62;
+const BLACK_WIDTH = 0.58;
+const TWO_OCTAVES = 15;
+/** As on a real piano, black keys lean away from the middle of their group. */
+const BLACK_LEAN: Readonly<Record<number, number>> = { 1: -0.1, 3: 0.1, 6: -0.14, 8: 0, 10: 0.14 };
+/** C3, F3, F2, C4 and C2: windows that every chord shares say nothing about this one. */
+const USUAL_FIRSTS = [16, 19, 12, 23, 9];
+
+function layOutKeys(): Key[] {
+  const keys: Key[] = [];
+  for (let note = LOWEST_KEY, whites = 0; note <= HIGHEST_KEY; note += 1) {
+    const lean = BLACK_LEAN[pitchClassOf(note)];
+    if (lean === undefined) keys.push({ note, isBlack: false, left: whites++, width: 1 });
+    else keys.push({ note, isBlack: true, left: whites + lean - BLACK_WIDTH / 2, width: BLACK_WIDTH });
+  }
+  return keys;
+}
+
+/** Black keys last, so that they are drawn on top. */
+export const KEYS: readonly Key[] = layOutKeys().sort((a, b) => Number(a.isBlack) - Number(b.isBlack));
+
+/** `depth` runs from 0 at the back of the keys to 1 at the front. */
+export function keyAt(x: number, depth: number): number | undefined {
+  return KEYS.findLast(
+    ({ isBlack, left, width }) => x >= left && x < left + width && (!isBlack || depth < BLACK_LENGTH),
+  )?.note;
+}
+
+/** Two octaves that hold the notes, or as few more keys as it takes. */
+export function windowFor(notes: readonly number[]): KeyWindow {
+  const keys = KEYS.filter((key) => notes.includes(key.note));
+  const low = Math.floor(Math.min(...keys.map((key) => key.left)));
+  const high = Math.ceil(Math.max(...keys.map((key) => key.left + key.width)));
+  const usual = USUAL_FIRSTS.find((first) => first <= low && high <= first + TWO_OCTAVES);
+  const whites = Math.max(TWO_OCTAVES, high - low + 2);
+  return usual === undefined
+    ? { first: low - Math.floor((whites - high + low) / 2), whites }
+    : { first: usual, whites: TWO_OCTAVES };
+}

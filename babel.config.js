@@ -1,4 +1,4 @@
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Jest cannot run import() by itself.
+  return { presets: ['babel-preset-expo'], plugins: api.env('test') ? ['dynamic-import-node'] : [] };
 };

@@ -6,6 +6,10 @@ const port = Number(process.env.E2E_PORT ?? 4791);
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'checks', testIgnore: 'pictures/**' },
+    { name: 'pictures', testMatch: 'pictures/**' },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,
@@ -13,6 +17,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,
+    actionTimeout: 10_000,
     viewport: { width: 390, height: 844 },
     serviceWorkers: 'block',
     launchOptions: {

@@ -32,7 +32,7 @@ const BOTTOM = STAFF_TOPS.bass + STAFF_HEIGHT;
 /** Room for every card. It is reserved, so that the staff stays still when notes appear. */
 const ROOM = { top: -3.6, bottom: BOTTOM + 3 };
 const FIRST_BAR = 4.4;
-const BAR_WIDTH = 10;
+const BAR_WIDTH = 10.5;
 const BAR_PADDING = 0.6;
 const LINE = 0.09;
 const OCTAVE_SIGNS = [

@@ -5,6 +5,8 @@ import { boundsOf, type Box, type Glyph, type Outline, place } from './glyphs';
 const LETTERS: Readonly<Record<string, Outline>> = outlines.symbol;
 const CAP_HEIGHT = -outlines.symbol.E.box.top;
 const LETTER_GAP = 0.045;
+/** The tail of a j reaches back under the letter before it. */
+const J_TAIL = 0.1;
 const PARTS = /^([A-G])([b#]?)(m(?!aj)|dim|aug)?(.*?)((?:[b#]\d+)*)$/;
 const SPOKEN: Readonly<Record<string, string>> = {
   b: 'flat',
@@ -32,6 +34,7 @@ export function engraveSymbol(symbol: string): { glyphs: Glyph[]; frame: Box } {
       const isSign = letter === '♭' || letter === '♯';
       // The font's accidentals are sized and centred for a staff, not for a line of figures.
       const size = isSign ? (scale * CAP_HEIGHT * 1.1) / (bottom - top) : scale;
+      if (letter === 'j') x -= J_TAIL * scale;
       const glyph = place(outline, x, -rise * CAP_HEIGHT - (isSign ? bottom * size - 0.02 : 0), size);
       glyphs.push(glyph);
       x = glyph.box.right + LETTER_GAP * Math.sqrt(scale);
@@ -40,7 +43,8 @@ export function engraveSymbol(symbol: string): { glyphs: Glyph[]; frame: Box } {
   }
 
   let x = write(root, 0, 1, 0);
-  x = write(accidental, x, 0.62, 0.5);
+  // Large and low, so that E♭9 is never read as E with a ♭9.
+  x = write(accidental, x, 0.84, 0.2) + (accidental ? LETTER_GAP : 0);
   x = write(quality, x, 0.62, 0);
   x = write(extension, x, 0.56, 0.5);
   const [first = '', second] = altered.match(/[b#]\d+/g) ?? [];

@@ -28,9 +28,9 @@ export function pitchClassOf(semitones: number): number {
 }
 
 export function midiOf(name: NoteName): number {
-  const { midi } = note(name);
-  if (typeof midi !== 'number') throw new Error(`"${name}" is not a note with an octave`);
-  return midi;
+  const { oct, height } = note(name);
+  if (oct === undefined) throw new Error(`"${name}" is not a note with an octave`);
+  return height;
 }
 
 export function ascending(notes: Iterable<number>): number[] {

@@ -43,7 +43,7 @@ export function DrillForm({
         title="Keys"
         options={KEYS}
         chosen={drill.keys}
-        width="22%"
+        width="20%"
         onChange={(keys) => onChange({ keys })}
       />
       {!isTwoFiveOne && (

@@ -36,53 +36,54 @@ export function HomeScreen({ notices }: { notices: ReactNode }): ReactElement {
   }).filter(([, ids]) => ids.length > 0);
 
   const curriculum = (
-    <>
-      <Panel>
-        <Row wrap>
-          <Figure value={LEVEL_NAMES[level]} label={`Level ${level} of 4`} />
-          <Figure value={streakOn(days, today)} label="day streak" testID="streak" />
-        </Row>
-        <Meter label="Progress through this level" value={known} max={next ? needed : total} />
-        <Text kind="small">
-          {next
-            ? `Get ${counted(needed - known, 'more card')} to familiar to reach ${LEVEL_NAMES[next]}.`
-            : `${known} of this level’s ${total} cards are familiar or better.`}
-        </Text>
+    <Panel>
+      <Row wrap>
+        <Figure value={LEVEL_NAMES[level]} label={`Level ${level} of 4`} />
+        <Figure value={streakOn(days, today)} label="day streak" testID="streak" />
+      </Row>
+      <Meter label="Progress through this level" value={known} max={next ? needed : total} />
+      <Text kind="small">
+        {next
+          ? `Get ${counted(needed - known, 'more card')} to familiar to reach ${LEVEL_NAMES[next]}.`
+          : `${known} of this level’s ${total} cards are familiar or better.`}
+      </Text>
+      <Button
+        kind="primary"
+        label="Start"
+        onPress={() => router.push(pathOfSession(startSession({ kind: 'curriculum' })))}
+      />
+      {unfinished && unfinished.results.length > 0 && (
         <Button
-          kind="primary"
-          label="Start"
-          onPress={() => router.push(pathOfSession(startSession({ kind: 'curriculum' })))}
+          label={`Resume at card ${unfinished.results.length + 1}`}
+          onPress={() => router.push(pathOfSession(unfinished.plan.id))}
         />
-        {unfinished && unfinished.results.length > 0 && (
-          <Button
-            label={`Resume at card ${unfinished.results.length + 1}`}
-            onPress={() => router.push(pathOfSession(unfinished.plan.id))}
-          />
-        )}
-      </Panel>
-      <Panel title={`All ${counted(CARD_IDS.length, 'card')}`}>
-        <MasteryBar counts={countMastery(cards)} />
-        {weakSpots.length > 0 && (
-          <Row wrap>
-            {weakSpots.map(([label, cardIds]) => (
-              <Button
-                key={label}
-                grow
-                label={label}
-                onPress={() =>
-                  router.push(pathOfSession(startSession({ kind: 'cards', cardIds, ask: 'stack' })))
-                }
-              />
-            ))}
-          </Row>
-        )}
-      </Panel>
-    </>
+      )}
+    </Panel>
+  );
+  const mastery = (
+    <Panel title={`All ${counted(CARD_IDS.length, 'card')}`}>
+      <MasteryBar counts={countMastery(cards)} />
+      {weakSpots.length > 0 && (
+        <Row wrap>
+          {weakSpots.map(([label, cardIds]) => (
+            <Button
+              key={label}
+              grow
+              label={label}
+              onPress={() =>
+                router.push(pathOfSession(startSession({ kind: 'cards', cardIds, ask: 'stack' })))
+              }
+            />
+          ))}
+        </Row>
+      )}
+    </Panel>
   );
   return (
     <Screen title="Practice">
       {notices}
-      <Columns first={curriculum} second={<PresetList />} />
+      <Columns first={curriculum} second={mastery} />
+      <PresetList />
     </Screen>
   );
 }

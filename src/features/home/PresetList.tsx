@@ -1,51 +1,35 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { sessionLength } from '@/core/drills/drill';
-import { BUILT_IN_PRESETS, drillOf, type Preset } from '@/core/drills/presets';
+import { BUILT_IN_PRESETS, type Preset } from '@/core/drills/presets';
 import { useStore } from '@/state/createStore';
 import { deletePreset, savePreset } from '@/state/presets';
-import { pathOfSession, startSession } from '@/state/startSession';
 import { user } from '@/state/user';
-import { Panel, Row } from '@/ui/controls/Boxes';
+import { Row } from '@/ui/controls/Boxes';
 import { Button } from '@/ui/controls/Button';
 import { Dialog } from '@/ui/controls/Dialog';
-import { ListRow } from '@/ui/controls/ListRow';
 import { Text } from '@/ui/controls/Text';
-import { ORDERING_NAMES } from '@/ui/drillWords';
-import { counted } from '@/ui/format';
 import { NameDialog } from '@/ui/NameDialog';
+import { SPACE } from '@/ui/theme/tokens';
+
+import { PresetCard } from './PresetCard';
 
 export function PresetList(): ReactElement {
   const { presets } = useStore(user);
   const [chosen, setChosen] = useState<Preset>();
   return (
-    <Panel>
-      <Row spread wrap>
+    <>
+      <Row spread wrap style={{ paddingLeft: SPACE.xs, marginTop: SPACE.s }}>
         <Text kind="heading">Presets</Text>
         <Button icon="plus" label="Custom" onPress={() => router.push('/builder')} />
       </Row>
-      {[...BUILT_IN_PRESETS, ...presets].map((preset) => (
-        <ListRow
-          key={preset.id}
-          title={preset.name}
-          detail={`${counted(sessionLength(preset), 'card')} · ${counted(preset.keys.length, 'key')} · ${ORDERING_NAMES[preset.ordering]}`}
-          onPress={() =>
-            router.push(
-              pathOfSession(startSession({ kind: 'drill', drill: drillOf(preset), presetId: preset.id })),
-            )
-          }
-        >
-          <Button
-            kind="icon"
-            icon="more"
-            label={`Options for ${preset.name}`}
-            onPress={() => setChosen(preset)}
-          />
-        </ListRow>
-      ))}
+      <Row wrap style={{ alignItems: 'stretch', gap: SPACE.m }}>
+        {[...BUILT_IN_PRESETS, ...presets].map((preset) => (
+          <PresetCard key={preset.id} preset={preset} onOptions={() => setChosen(preset)} />
+        ))}
+      </Row>
       {chosen && <PresetOptions preset={chosen} onClose={() => setChosen(undefined)} />}
-    </Panel>
+    </>
   );
 }
 

@@ -1,33 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import type { Card } from '@/core/catalogue/types';
 import { MAX_ATTEMPTS } from '@/core/session/cardSession';
 import { explainMiss, hintFor } from '@/core/session/feedback';
 import type { Round } from '@/core/session/types';
-import { useStore } from '@/state/createStore';
-import type { RunningSession } from '@/state/runSession';
-import { Icon } from '@/ui/controls/Icon';
 import { Text } from '@/ui/controls/Text';
 import { counted } from '@/ui/format';
-import { RADIUS, SPACE, useLayout } from '@/ui/theme/tokens';
-import { usePalette } from '@/ui/theme/usePalette';
-
-export function VerdictWash({ view }: { view: RunningSession['view'] }): ReactElement | null {
-  const { verdict } = useStore(view);
-  const palette = usePalette();
-  if (!verdict) return null;
-  const tone = verdict.isRight ? 'right' : 'wrong';
-  return (
-    <View
-      key={verdict.id}
-      testID={verdict.isRight ? 'verdict-correct' : 'verdict-wrong'}
-      style={[styles.wash, { backgroundColor: palette[`${tone}Wash`], borderColor: palette[tone] }]}
-    >
-      <Icon name={verdict.isRight ? 'check' : 'close'} color={tone} size={28} />
-    </View>
-  );
-}
+import { useLayout } from '@/ui/theme/tokens';
 
 function statusOf(card: Card, { phase, hints, wrongAttempts }: Round): string {
   if (phase === 'correct') return 'Correct';
@@ -76,7 +56,3 @@ export function Feedback({ card, round }: { card: Card; round: Round }): ReactEl
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  wash: { position: 'absolute', inset: 0, padding: SPACE.xs, borderWidth: 3, borderRadius: RADIUS.paper - 1 },
-});

@@ -14,8 +14,9 @@ import { GrandStaff } from '@/ui/notation/GrandStaff';
 import { RADIUS, SPACE, useLayout } from '@/ui/theme/tokens';
 import { usePalette } from '@/ui/theme/usePalette';
 
-import { Feedback, VerdictWash } from './Feedback';
+import { Feedback } from './Feedback';
 import { IntervalStack } from './IntervalStack';
+import { VerdictFlash } from './VerdictFlash';
 
 interface Props {
   readonly card: Card;
@@ -48,7 +49,7 @@ export function LeadSheet({ card, ask, round, view, symbolRef, staffRef, stackRe
         { backgroundColor: paper, borderColor: rule },
       ]}
     >
-      <VerdictWash view={view} />
+      <VerdictFlash view={view} />
       <View style={isAcross ? styles.fill : styles.heading}>
         <View ref={symbolRef} collapsable={false} style={styles.fill}>
           <View style={styles.symbolRoom}>

@@ -25,7 +25,10 @@ export function SessionRoute(): ReactElement | null {
     [cards, ask],
   );
   useEffect(() => {
-    if (link && 'source' in link) switchToSession(startSession(link.source));
+    if (!link || 'problem' in link) return undefined;
+    // When a link launches the app, the router is not ready until this first commit is over.
+    const timer = setTimeout(() => switchToSession(startSession(link.source)), 0);
+    return () => clearTimeout(timer);
   }, [link]);
 
   if (link) return 'problem' in link ? <DeadEnd title="This link won’t open" message={link.problem} /> : null;

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   panel: { padding: SPACE.l, gap: SPACE.m, borderRadius: RADIUS.paper, borderWidth: 1 },
   stack: { gap: SPACE.m },
-  across: { flexDirection: 'row', alignItems: 'flex-start' },
+  across: { flexDirection: 'row' },
   fill: { flex: 1 },
   page: { gap: SPACE.m, width: '100%', maxWidth: 1100, alignSelf: 'center' },
   narrow: { maxWidth: 520, flexGrow: 1, justifyContent: 'center' },

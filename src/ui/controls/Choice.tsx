@@ -18,13 +18,26 @@ interface Props {
 export function Choice({ label, spoken = label, role, isChosen, onPress, width }: Props): ReactElement {
   const { ink, outline } = usePalette();
   const look = isChosen ? { backgroundColor: ink, borderColor: ink } : { borderColor: outline };
+  // React Native Web answers Space only on buttons.
+  const space = {
+    onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }): void {
+      if (event.nativeEvent.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
   return (
     <Pressable
+      {...space}
       role={role}
       aria-label={spoken}
       aria-checked={isChosen}
       onPress={onPress}
-      style={({ pressed }) => [styles.choice, look, { width, opacity: pressed ? 0.6 : 1 }]}
+      style={({ pressed }) => [
+        styles.choice,
+        look,
+        { width, flexGrow: width ? 1 : 0, opacity: pressed ? 0.6 : 1 },
+      ]}
     >
       <Text color={isChosen ? 'paper' : 'ink'}>{label}</Text>
     </Pressable>

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { cardById } from '@/core/catalogue/cards';
+import { matchingCards, sessionLength } from '@/core/drills/drill';
+import { drillOf, type Preset } from '@/core/drills/presets';
+import { pathOfSession, startSession } from '@/state/startSession';
+import { Button } from '@/ui/controls/Button';
+import { Text } from '@/ui/controls/Text';
+import { ASK_NAMES, ORDERING_NAMES } from '@/ui/drillWords';
+import { counted } from '@/ui/format';
+import { ChordSymbol } from '@/ui/notation/ChordSymbol';
+import { RADIUS, SPACE, TARGET, useLayout } from '@/ui/theme/tokens';
+import { usePalette } from '@/ui/theme/usePalette';
+
+export function PresetCard({ preset, onOptions }: { preset: Preset; onOptions: () => void }): ReactElement {
+  const { paper, rule } = usePalette();
+  const { isWide, isTablet } = useLayout();
+  const cardIds = matchingCards(preset);
+  const sample = cardIds[Math.floor(cardIds.length * (preset.ask === 'ear' ? 0.8 : 0.06))];
+  const how = preset.ask === 'stack' ? ORDERING_NAMES[preset.ordering] : ASK_NAMES[preset.ask];
+  const start = (): void =>
+    router.push(pathOfSession(startSession({ kind: 'drill', drill: drillOf(preset), presetId: preset.id })));
+  return (
+    <View
+      style={[styles.card, { width: isWide ? '45%' : '100%', backgroundColor: paper, borderColor: rule }]}
+    >
+      <Pressable
+        role="button"
+        aria-label={preset.name}
+        onPress={start}
+        style={({ pressed }) => [styles.face, isTablet ? styles.tile : styles.row, pressed && styles.pressed]}
+      >
+        {sample && (
+          <ChordSymbol
+            symbol={cardById(sample).symbol}
+            style={isTablet ? styles.largeSymbol : styles.symbol}
+          />
+        )}
+        <View style={styles.words}>
+          <Text kind="strong" centred={isTablet}>
+            {preset.name}
+          </Text>
+          <Text
+            kind="small"
+            centred={isTablet}
+          >{`${counted(sessionLength(preset), 'card')} · ${counted(preset.keys.length, 'key')} · ${how}`}</Text>
+        </View>
+      </Pressable>
+      <View style={styles.options}>
+        <Button kind="icon" icon="more" label={`Options for ${preset.name}`} onPress={onOptions} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: RADIUS.paper, borderWidth: 1 },
+  face: { flexGrow: 1, alignItems: 'center', gap: SPACE.m },
+  row: { flexDirection: 'row', padding: SPACE.m, paddingRight: TARGET },
+  tile: { paddingVertical: TARGET * 1.5, paddingHorizontal: SPACE.xl },
+  pressed: { opacity: 0.6 },
+  symbol: { width: 58, height: 36 },
+  largeSymbol: { width: '100%', height: 110 },
+  words: { flexShrink: 1 },
+  options: { position: 'absolute', top: SPACE.s, right: 0 },
+});

@@ -1,0 +1,47 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+
+import { useStore } from '@/state/createStore';
+import type { RunningSession } from '@/state/runSession';
+import { RADIUS } from '@/ui/theme/tokens';
+import { usePalette } from '@/ui/theme/usePalette';
+
+export function VerdictFlash({ view }: { view: RunningSession['view'] }): ReactElement | null {
+  const { verdict } = useStore(view);
+  return verdict ? <Flash key={verdict.id} isRight={verdict.isRight} /> : null;
+}
+
+/** The colour comes at once, then fades to leave a border, so that the notes are read on paper. */
+function Flash({ isRight }: { isRight: boolean }): ReactElement {
+  const palette = usePalette();
+  const tone = isRight ? 'right' : 'wrong';
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const fade = Animated.timing(opacity, {
+      toValue: 0.25,
+      delay: 800,
+      duration: 400,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    fade.start();
+    return () => fade.stop();
+  }, [opacity]);
+  return (
+    <View
+      testID={isRight ? 'verdict-correct' : 'verdict-wrong'}
+      style={[styles.border, { borderColor: palette[tone] }]}
+    >
+      <Animated.View style={{ flex: 1, opacity, backgroundColor: palette[`${tone}Wash`] }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  border: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderWidth: 3,
+    borderRadius: RADIUS.paper - 1,
+  },
+});

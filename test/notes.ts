@@ -1,0 +1,3 @@
+import { midiOf } from '@/core/theory/notes';
+
+export const notes = (names: string) => names.split(' ').map(midiOf);

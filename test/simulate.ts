@@ -1,0 +1,32 @@
+import { CARD_IDS } from '@/core/catalogue/templates';
+import { seededRandom } from '@/core/random';
+import { DAY_MS, localDateAt } from '@/core/time/localDate';
+import type { Change } from '@/core/user/userData';
+
+/** Sessions of 20 answers, two on most days, ending at `end`, on more of the catalogue as time goes by. */
+export function simulatedAnswers(count: number, end: number): Change[] {
+  const random = seededRandom(count);
+  return Array.from({ length: count }, (_, index) => {
+    const session = Math.floor(index / 20);
+    const daysAgo = Math.floor((count - 1 - index) / 40);
+    const at = end - (daysAgo + Math.floor(daysAgo / 9)) * DAY_MS;
+    const cardId = CARD_IDS[Math.floor(random() ** 2 * Math.min(CARD_IDS.length, 40 + index / 8))];
+    const outcome = random() < 0.85 ? 'correct' : 'revealed';
+    const result = {
+      cardId,
+      attempts: outcome === 'correct' ? 1 : 3,
+      outcome,
+      hinted: false,
+      msToAnswer: 900 + (index % 50) * 90,
+    } as const;
+    return {
+      type: 'answered',
+      sessionId: String(session).padEnd(8, '-'),
+      turn: index % 20,
+      result,
+      isLast: index % 20 === 19,
+      at,
+      date: localDateAt(at),
+    };
+  });
+}

@@ -1,5 +1,5 @@
 const shared = {
-  roots: ['<rootDir>/src', '<rootDir>/modules', '<rootDir>/tools', '<rootDir>/test'],
+  roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
 const modulePackages = 'arktype|@ark|arkregex|chord-symbol';

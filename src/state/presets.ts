@@ -1,16 +1,28 @@
 import type { Drill } from '@/core/drills/drill';
 import { BUILT_IN_PRESETS, drillOf, type Preset, tidyName } from '@/core/drills/presets';
 
+import { report } from './errorLog';
 import { platform } from './platform';
 import { loadSchema } from './storage/loadSchema';
 import { commit, user } from './user';
 
-export function presetById(id: string | undefined): Preset | undefined {
+function presetById(id: string | undefined): Preset | undefined {
   return [...BUILT_IN_PRESETS, ...user.now.presets].find((preset) => preset.id === id);
 }
 
-/** Saves a new preset, or changes `existing`. A name that is taken gets a number. */
-export async function savePreset(name: string, drill: Drill, existing?: Preset): Promise<void> {
+/** Saves a new preset, or changes `existing`, and says whether it could. A name that is taken gets a number. */
+export async function savePreset(name: string, drill: Drill, existing?: Preset): Promise<boolean> {
+  try {
+    await checkAndSave(name, drill, existing);
+    return true;
+  } catch (error) {
+    report(error, { area: 'presets' });
+    platform().toast({ kind: 'error', title: 'Couldn’t save the preset. Try again.' });
+    return false;
+  }
+}
+
+async function checkAndSave(name: string, drill: Drill, existing: Preset | undefined): Promise<void> {
   const { clock, newId, toast } = platform();
   const now = clock.now();
   const preset = (await loadSchema()).preset({

@@ -14,6 +14,9 @@ const results = {
   skip: { ...right, outcome: 'skipped' },
 };
 
+const practisedOn = (dates) =>
+  dates.reduce((all, date) => addToDay(all, { date, sessions: 1, attempts: 1, correct: 1 }), []);
+
 /** Sessions are separated by a bar. */
 const after = (story) =>
   story
@@ -81,12 +84,19 @@ test.each([
   ['a gap at today, with tomorrow practised', [1, 2, 4], 3, 2],
 ])('streak: %s', (_, practised, today, streak) => {
   const date = (day) => addDays('2027-02-26', day);
-  const days = practised.reduce(
-    (all, day) => addToDay(all, { date: date(day), sessions: 1, attempts: 1, correct: 1 }),
-    [],
-  );
+  const days = practisedOn(practised.map(date));
   expect(streakOn(days, date(today))).toBe(streak);
 });
+
+/** Jest cannot change its own time zone. */
+function datesIn(TZ, moments) {
+  const script = `console.log(${JSON.stringify(moments)}.map((moment) => require('./src/core/time/localDate').localDateAt(Date.parse('2027-' + moment))).join())`;
+  return String(
+    execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { env: { ...process.env, TZ } }),
+  )
+    .trim()
+    .split(',');
+}
 
 test('days of 23 and 25 hours are each one day', () => {
   const moments = [
@@ -96,10 +106,14 @@ test('days of 23 and 25 hours are each one day', () => {
     '11-07T00:01-04:00',
     '11-07T23:59-05:00',
   ];
-  const script = `console.log(${JSON.stringify(moments)}.map((moment) => require('./src/core/time/localDate').localDateAt(Date.parse('2027-' + moment))).join())`;
-  // Jest cannot change its own time zone.
-  const dates = execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], {
-    env: { ...process.env, TZ: 'America/New_York' },
-  });
-  expect(String(dates).trim()).toBe('2027-03-14,2027-03-14,2027-03-15,2027-11-07,2027-11-07');
+  expect(datesIn('America/New_York', moments).join()).toBe(
+    '2027-03-14,2027-03-14,2027-03-15,2027-11-07,2027-11-07',
+  );
+});
+
+test('flying east, ten hours later is the next day; flying back west loses nothing', () => {
+  const [home, homeAgain] = datesIn('America/New_York', ['05-01T15:00Z', '05-02T03:00Z']);
+  const [away] = datesIn('Europe/Paris', ['05-02T01:00Z']);
+  const days = practisedOn([home, away]);
+  expect([streakOn(days, away), homeAgain, streakOn(days, homeAgain)]).toEqual([2, '2027-05-01', 2]);
 });

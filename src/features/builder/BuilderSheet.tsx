@@ -39,8 +39,8 @@ export function BuilderSheet(): ReactElement {
   const [isNaming, setIsNaming] = useState(false);
   const count = poolSize(drill);
   const save = (name: string): void => {
-    void savePreset(name, drill, editing);
-    close();
+    setIsNaming(false);
+    void savePreset(name, drill, editing).then((isSaved) => isSaved && close());
   };
 
   const footer = (

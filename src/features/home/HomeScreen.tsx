@@ -36,7 +36,7 @@ export function HomeScreen({ notices }: { notices: ReactNode }): ReactElement {
   }).filter(([, ids]) => ids.length > 0);
 
   const curriculum = (
-    <Panel>
+    <Panel grow>
       <Row wrap>
         <Figure value={LEVEL_NAMES[level]} label={`Level ${level} of 4`} />
         <Figure value={streakOn(days, today)} label="day streak" testID="streak" />
@@ -61,7 +61,7 @@ export function HomeScreen({ notices }: { notices: ReactNode }): ReactElement {
     </Panel>
   );
   const mastery = (
-    <Panel title={`All ${counted(CARD_IDS.length, 'card')}`}>
+    <Panel grow title={`All ${counted(CARD_IDS.length, 'card')}`}>
       <MasteryBar counts={countMastery(cards)} />
       {weakSpots.length > 0 && (
         <Row wrap>

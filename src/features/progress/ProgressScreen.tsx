@@ -16,7 +16,7 @@ export function ProgressScreen(): ReactElement {
   const { cards, days } = useStore(user).history;
   const { today } = useStore(time);
   const totals = (
-    <Panel title="Mastery">
+    <Panel grow title="Mastery">
       <MasteryBar counts={countMastery(cards)} withTestIds />
       <Row wrap>
         <Figure value={totalSessions(days)} label="total sessions" testID="count-sessions" />
@@ -25,7 +25,7 @@ export function ProgressScreen(): ReactElement {
     </Panel>
   );
   const accuracy = (
-    <Panel title="Accuracy, last 30 days">
+    <Panel grow title="Accuracy, last 30 days">
       <AccuracyLine days={recentDays(days, today, 30)} />
     </Panel>
   );

@@ -7,7 +7,9 @@ import type { AskMode } from '@/core/drills/drill';
 import { comparison } from '@/core/session/feedback';
 import type { Round } from '@/core/session/types';
 import { withMusicSigns } from '@/core/theory/notes';
+import { useStore } from '@/state/createStore';
 import type { RunningSession } from '@/state/runSession';
+import { user } from '@/state/user';
 import { Text } from '@/ui/controls/Text';
 import { ChordSymbol } from '@/ui/notation/ChordSymbol';
 import { GrandStaff } from '@/ui/notation/GrandStaff';
@@ -36,7 +38,10 @@ export function LeadSheet({ card, ask, round, view, symbolRef, staffRef, stackRe
   const { name, intervalLabels } = templateOf(card.id);
   const isOpen = round.lastAttempt !== undefined;
   const showsSymbol = isOpen || ask === 'stack' || ask === 'name';
-  const prompt = ask === 'ear' ? `By ear, over ${withMusicSigns(card.root)}` : 'Play what is written';
+  const { soundOn, volume } = useStore(user).settings;
+  const byEar =
+    soundOn && volume > 0 ? `By ear, over ${withMusicSigns(card.root)}` : 'Turn the sound on in Settings';
+  const prompt = ask === 'ear' ? byEar : 'Play what is written';
   const feedback = <Feedback card={card} round={round} />;
 
   return (

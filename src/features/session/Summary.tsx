@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { cardById } from '@/core/catalogue/cards';
 import { LEVEL_NAMES, templateOf } from '@/core/catalogue/templates';
@@ -19,6 +19,7 @@ import { Figure } from '@/ui/controls/Figure';
 import { ListRow } from '@/ui/controls/ListRow';
 import { Text } from '@/ui/controls/Text';
 import { percent, seconds } from '@/ui/format';
+import { useLayout } from '@/ui/theme/tokens';
 
 import { goHome, switchToSession } from './navigation';
 
@@ -41,6 +42,7 @@ export function Summary({
   before: History;
 }): ReactElement {
   const { history } = useStore(user);
+  const { isTablet } = useLayout();
   const { today } = useStore(time);
   const { accuracy, byKind, typicalMs, levelChanges, missedCardIds } = summarise(
     results,
@@ -76,14 +78,14 @@ export function Summary({
   const details = (
     <>
       <Panel title="Cards">
-        {KINDS.map(([kind, title]) => (
-          <Fragment key={kind}>
-            {byKind[kind].length > 0 && (
-              <ListRow title={title} detail={byKind[kind].map(({ cardId }) => symbolOf(cardId)).join(', ')}>
-                <Text kind="figure">{byKind[kind].length}</Text>
-              </ListRow>
-            )}
-          </Fragment>
+        {KINDS.filter(([kind]) => byKind[kind].length > 0).map(([kind, title]) => (
+          <ListRow
+            key={kind}
+            title={title}
+            detail={byKind[kind].map(({ cardId }) => symbolOf(cardId)).join(', ')}
+          >
+            <Text kind="figure">{byKind[kind].length}</Text>
+          </ListRow>
         ))}
       </Panel>
       <Panel title="Level changes">
@@ -99,8 +101,15 @@ export function Summary({
     </>
   );
   return (
-    <Screen title="Session complete">
-      <Columns first={totals} second={details} />
+    <Screen title="Session complete" narrow={isTablet}>
+      {isTablet ? (
+        <>
+          {totals}
+          {details}
+        </>
+      ) : (
+        <Columns first={totals} second={details} />
+      )}
     </Screen>
   );
 }

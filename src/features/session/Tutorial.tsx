@@ -1,5 +1,5 @@
 import { type ReactElement, type RefObject, useEffect, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Panel, Row } from '@/ui/controls/Boxes';
@@ -21,6 +21,7 @@ const STEPS = [
   ['progress', 'Your progress', 'You get three attempts at each card. One that you miss comes back soon.'],
 ] as const;
 const NOTE_WIDTH = 320;
+const NOTE_HEIGHT = 200;
 
 interface Props {
   readonly targets: Readonly<Record<(typeof STEPS)[number][0], RefObject<View | null>>>;
@@ -40,12 +41,19 @@ export function Tutorial({ targets, onDone }: Props): ReactElement {
     );
   }, [target, width, height]);
 
-  // The note goes to whichever side of the spot has the most room.
+  // The note goes next to the spot, on whichever side has the most room.
+  const above = spot.y;
+  const below = height - spot.y - spot.height;
   const isBeside = width > height && spot.width < width * 0.6;
-  const place = {
-    justifyContent: isBeside ? 'center' : spot.y > height - spot.y - spot.height ? 'flex-start' : 'flex-end',
-    alignItems: !isBeside ? 'center' : spot.x > width - spot.x - spot.width ? 'flex-start' : 'flex-end',
-  } as const;
+  const clearOf = (room: number): number => height - Math.max(room - SPACE.m, NOTE_HEIGHT);
+  const place: ViewStyle = isBeside
+    ? {
+        justifyContent: 'center',
+        alignItems: spot.x > width - spot.x - spot.width ? 'flex-start' : 'flex-end',
+      }
+    : above > below
+      ? { justifyContent: 'flex-end', paddingBottom: clearOf(above) }
+      : { justifyContent: 'flex-start', paddingTop: clearOf(below) };
   const isLast = step === STEPS.length - 1;
   return (
     <Overlay label="Tutorial" onClose={onDone}>
@@ -57,7 +65,7 @@ export function Tutorial({ targets, onDone }: Props): ReactElement {
         />
         <Rect {...spot} rx={4} fill="none" stroke={brass} strokeWidth={3} />
       </Svg>
-      <View style={[styles.room, place, { paddingVertical: height > 700 ? height / 12 : SPACE.s }]}>
+      <View style={[styles.room, place]}>
         <View aria-live="polite" style={styles.note}>
           <Panel title={title}>
             <Text>{words}</Text>
@@ -78,6 +86,6 @@ export function Tutorial({ targets, onDone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, paddingHorizontal: SPACE.s },
+  room: { flex: 1, alignItems: 'center', paddingHorizontal: SPACE.s },
   note: { width: '100%', maxWidth: NOTE_WIDTH },
 });

@@ -15,10 +15,18 @@ export function Row({
   return <View style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
 }
 
-export function Panel({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+export function Panel({
+  title,
+  grow,
+  children,
+}: {
+  title?: string;
+  grow?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const { paper, rule } = usePalette();
   return (
-    <View style={[styles.panel, { backgroundColor: paper, borderColor: rule }]}>
+    <View style={[styles.panel, grow && styles.grow, { backgroundColor: paper, borderColor: rule }]}>
       {title && <Text kind="heading">{title}</Text>}
       {children}
     </View>
@@ -97,6 +105,7 @@ const styles = StyleSheet.create({
   panel: { padding: SPACE.l, gap: SPACE.m, borderRadius: RADIUS.paper, borderWidth: 1 },
   stack: { gap: SPACE.m },
   across: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
   fill: { flex: 1 },
   page: { gap: SPACE.m, width: '100%', maxWidth: 1100, alignSelf: 'center' },
   narrow: { maxWidth: 520, flexGrow: 1, justifyContent: 'center' },

@@ -46,7 +46,12 @@ for (const [width, height] of SIZES) {
       await button(page, 'Custom').click();
       await page.getByRole('checkbox', { name: 'All Sevenths' }).click();
       await shoot('03-builder-sheet');
-      await button(page, 'Close').click();
+      await button(page, 'Save as preset').click();
+      await page.getByRole('textbox').fill('Wednesday warm-up, WWWWWWWWWWW');
+      await shoot('03-name');
+      await button(page, 'Save').click();
+      await button(page, /^Wednesday/).scrollIntoViewIfNeeded();
+      await shoot('03-saved');
       await openTab(page, 'Progress');
       await shoot('04-progress');
       await button(page, /^F 7, Sevenths/).scrollIntoViewIfNeeded();
@@ -82,6 +87,8 @@ for (const [width, height] of SIZES) {
       await keyboard.press(notes('Eb3 Bb3 F4 G4 Gb4 Ab5'));
       await expect(button(page, 'Listen')).toBeVisible();
       await shoot('13-revealed');
+      await keyboard.setState('disconnected');
+      await shoot('14-unplugged');
     });
   }
 }

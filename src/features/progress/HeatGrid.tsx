@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CHORD_TYPES, FAMILY_NAMES } from '@/core/catalogue/templates';
-import { type ChordType, FAMILIES } from '@/core/catalogue/types';
+import { type ChordType, FAMILIES, type Family } from '@/core/catalogue/types';
 import { ALL_KEYS, matchingCards } from '@/core/drills/drill';
 import { type CardTable, countMastery, progressOf } from '@/core/progress/cardTable';
 import { KEY_NAMES, withMusicSigns } from '@/core/theory/notes';
@@ -22,6 +22,8 @@ const ROWS = CHORD_TYPES.map((type) => ({
 export function HeatGrid({ cards }: { cards: CardTable }): ReactElement {
   const palette = usePalette();
   const { isWide } = useLayout();
+  // The tab opens with the rows that are in view; the rest follow without blocking it.
+  const families = useDeferredValue<readonly Family[]>(FAMILIES, ['triad']);
   const label = { width: isWide ? 110 : 52, fontSize: isWide ? 14 : 11, lineHeight: isWide ? 18 : 13 };
   return (
     <Panel title="Chord types by key">
@@ -33,7 +35,7 @@ export function HeatGrid({ cards }: { cards: CardTable }): ReactElement {
           </Row>
         ))}
       </Row>
-      {FAMILIES.map((family) => (
+      {families.map((family) => (
         <View key={family} style={styles.family}>
           <Text kind="strong">{FAMILY_NAMES[family]}</Text>
           <View aria-hidden style={styles.row}>

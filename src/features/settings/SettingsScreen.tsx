@@ -95,7 +95,10 @@ export function SettingsScreen(): ReactElement {
           title="Salamander Grand Piano"
           detail="Alexander Holm. CC BY 3.0. Trimmed and mixed to mono."
         />
-        <ListRow title="MuseJazz Text" detail="Chord symbols. MuseScore. SIL Open Font License 1.1." />
+        <ListRow
+          title="MuseJazz Text"
+          detail="Chord symbols. Torsten Hämmerle and Abraham Lee. SIL Open Font License 1.1."
+        />
         <ListRow
           title="Petaluma"
           detail="Notation. Steinberg Media Technologies. SIL Open Font License 1.1."

@@ -13,7 +13,7 @@ flushSync(() =>
     <Toaster
       position="top-center"
       theme="system"
-      toastOptions={{ style: { font: 'inherit', fontSize: 15, pointerEvents: 'none' } }}
+      toastOptions={{ style: { fontFamily: 'JazzText, system-ui', fontSize: 15, pointerEvents: 'none' } }}
     />,
   ),
 );

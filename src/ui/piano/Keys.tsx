@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     overflow: 'hidden',
+    borderTopWidth: 2,
     borderRightWidth: 1,
     borderBottomWidth: 2,
     borderBottomLeftRadius: 3,
